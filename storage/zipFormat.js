@@ -1,0 +1,14 @@
+// Constants of the ZIP container (PKWARE APPNOTE, section 4.3). All integers are little-endian.
+// docs/backup-format.md says why the app does not use a ZIP library for the container.
+
+export const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
+export const CENTRAL_HEADER = { signature: 0x02014b50, size: 46 };
+export const END_RECORD = { signature: 0x06054b50, size: 22 };
+export const ZIP64_END_LOCATOR = { signature: 0x07064b50, size: 20 };
+export const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 };
+
+export const METHOD_STORED = 0;
+export const METHOD_DEFLATE = 8;
+
+export const MAX_UINT16 = 0xffff;
+export const MAX_UINT32 = 0xffffffff;
