@@ -1,0 +1,12 @@
+const withAndroidFile = require('./withAndroidFile');
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
+/** Removes INTERNET from release builds only, because debug builds need it to reach Metro. */
+module.exports = function withoutReleaseInternet(config) {
+  return withAndroidFile(config, 'release/AndroidManifest.xml', RELEASE_MANIFEST);
+};
