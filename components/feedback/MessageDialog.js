@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { ButtonRow } from '../controls/ButtonRow';
+import { DialogFrame } from './DialogFrame';
+
+/** `buttons` is `[{ value, label, variant }]`; pressing one calls `onClose(value)`. */
+export function MessageDialog({ title, message, buttons, onClose }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <DialogFrame onClose={onClose}>
+      <View style={styles.content}>
+        <AppText role="heading" variant="header">
+          {title}
+        </AppText>
+        <AppText tone="textSecondary" style={styles.message}>
+          {message}
+        </AppText>
+        <ButtonRow
+          buttons={buttons.map(({ value, ...button }) => ({
+            ...button,
+            onPress: () => onClose(value),
+          }))}
+        />
+      </View>
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.xl },
+  message: { marginTop: spacing.sm, marginBottom: spacing.xl },
+});

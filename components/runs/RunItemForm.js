@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { useOperations } from '../../hooks/useAppContext';
+import { useGuardedHandler } from '../../hooks/useGuardedHandler';
+import { useLocale } from '../../hooks/useLocale';
+import { validateActionTitle } from '../../utils/validation';
+import { AppText } from '../AppText';
+import { ButtonRow } from '../controls/ButtonRow';
+import { TextField } from '../controls/TextField';
+import { PlusIcon } from '../icons';
+import { Card } from '../layout/Card';
+
+/** Adds one-off items to the run of `scenarioId`. Closing it adds a title that is still typed. */
+export function RunItemForm({ scenarioId, onClose }) {
+  const { t } = useLocale();
+  const { addRunItem } = useOperations();
+  const [title, setTitle] = useState('');
+  const [error, setError] = useState(null);
+
+  /** Resolves to false if the title is invalid. */
+  async function addItem() {
+    const titleError = validateActionTitle(title);
+    setError(titleError);
+    if (titleError) return false;
+    await addRunItem(scenarioId, title);
+    setTitle('');
+    return true;
+  }
+
+  const handleAdd = useGuardedHandler(addItem);
+
+  async function handleClose() {
+    if (title.trim() === '' || (await addItem())) onClose();
+  }
+
+  return (
+    <Card hasPadding>
+      <TextField
+        label={t('run.newItem')}
+        value={title}
+        error={error}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={setTitle}
+        onSubmitEditing={handleAdd}
+      />
+      <AppText variant="caption" tone="textTertiary">
+        {t('run.editHint')}
+      </AppText>
+      <ButtonRow
+        buttons={[
+          { label: t('run.addItem'), icon: PlusIcon, variant: 'secondary', onPress: handleAdd },
+          { label: t('common.done'), variant: 'secondary', onPress: handleClose },
+        ]}
+      />
+    </Card>
+  );
+}
