@@ -8,7 +8,13 @@ export function AppText({ variant = 'body', tone = 'text', isCentered, style, ..
   const { colors } = useTheme();
   return (
     <Text
-      style={[styles[variant], { color: colors[tone] }, isCentered && styles.centered, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: colors[tone] },
+        isCentered && styles.centered,
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -16,5 +22,6 @@ export function AppText({ variant = 'body', tone = 'text', isCentered, style, ..
 
 const styles = StyleSheet.create({
   ...typography,
+  text: { maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

@@ -14,6 +14,7 @@ import { CameraScreen } from '../screens/CameraScreen';
 import { ChooseActionsScreen } from '../screens/ChooseActionsScreen';
 import { HistoryEntryScreen } from '../screens/HistoryEntryScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { LicenseScreen } from '../screens/LicenseScreen';
 import { PhotoRetentionScreen } from '../screens/PhotoRetentionScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
@@ -80,6 +81,7 @@ export function RootNavigator() {
         <Stack.Screen name="PhotoRetention" component={PhotoRetentionScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
       </Stack.Navigator>
       {isReady && <AppEvents navigationRef={navigationRef} />}
     </NavigationContainer>

@@ -7,18 +7,10 @@ import { ListRow } from '../components/layout/ListRow';
 import { Screen, ScrollContent } from '../components/layout/Screen';
 import { Section } from '../components/layout/Section';
 import LICENSES from '../constants/licenses.json';
-import { useFeedback } from '../hooks/useFeedback';
 import { useLocale } from '../hooks/useLocale';
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }) {
   const { t } = useLocale();
-  const { showDialog } = useFeedback();
-
-  function showLicense({ name, text }) {
-    const buttons = [{ label: t('common.done'), variant: 'secondary' }];
-    return showDialog({ title: name, message: text, buttons });
-  }
-
   return (
     <Screen title={t('about.title')}>
       <ScrollContent>
@@ -40,7 +32,7 @@ export function AboutScreen() {
                 key={asset}
                 title={t(`about.assets.${asset}`, { name: license.name })}
                 subtitle={license.licenseName}
-                onPress={() => showLicense(license)}
+                onPress={() => navigation.navigate('License', { asset })}
               />
             ))}
           </RowGroup>

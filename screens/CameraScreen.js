@@ -15,24 +15,26 @@ import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useLocale } from '../hooks/useLocale';
 import { rethrowAs } from '../utils/AppError';
 
-function CameraProblem({ title, message, buttonLabel, onPress }) {
+function CameraProblem({ title, heading, message, children }) {
   return (
-    <ScrollContent>
-      <EmptyState icon={CameraOffIcon} title={title} message={message}>
-        <Button label={buttonLabel} onPress={onPress} />
-      </EmptyState>
-    </ScrollContent>
+    <MediaScreen title={title}>
+      <ScrollContent>
+        <EmptyState icon={CameraOffIcon} title={heading} message={message}>
+          {children}
+        </EmptyState>
+      </ScrollContent>
+    </MediaScreen>
   );
 }
 
-function CaptureReview({ uri, onRetake, onUse }) {
+function CaptureReview({ title, uri, onRetake, onUse }) {
   const { t } = useLocale();
   const buttons = [
     { label: t('camera.retake'), icon: RotateCcwIcon, variant: 'secondary', onPress: onRetake },
     { label: t('camera.use'), icon: CheckIcon, onPress: onUse },
   ];
   return (
-    <CameraLayout controls={<ButtonRow buttons={buttons} />}>
+    <CameraLayout title={title} controls={<ButtonRow buttons={buttons} />}>
       <Image
         accessible
         role="img"
@@ -71,33 +73,37 @@ export function CameraScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function renderContent() {
-    if (captureUri) {
-      return <CaptureReview uri={captureUri} onRetake={retakePhoto} onUse={acceptPhoto} />;
-    }
-    if (hasPermission === false) {
-      return (
-        <CameraProblem
-          title={t('camera.deniedTitle')}
-          message={t('camera.deniedMessage')}
-          buttonLabel={t('common.openSettings')}
-          onPress={() => systemSettings.openAppSettings().catch(rethrowAs('settingsUnavailable'))}
-        />
-      );
-    }
-    if (isUnavailable) {
-      return (
-        <CameraProblem
-          title={t('camera.unavailableTitle')}
-          message={t('camera.unavailableMessage')}
-          buttonLabel={t('common.retry')}
-          onPress={() => setIsUnavailable(false)}
-        />
-      );
-    }
-    if (!hasPermission || !isFocused) return null;
-    return <Viewfinder onCapture={setCaptureUri} onUnavailable={markUnavailable} />;
+  function openAppSettings() {
+    return systemSettings.openAppSettings().catch(rethrowAs('settingsUnavailable'));
   }
 
-  return <MediaScreen title={title}>{renderContent()}</MediaScreen>;
+  if (captureUri) {
+    return (
+      <CaptureReview title={title} uri={captureUri} onRetake={retakePhoto} onUse={acceptPhoto} />
+    );
+  }
+  if (hasPermission === false) {
+    return (
+      <CameraProblem
+        title={title}
+        heading={t('camera.deniedTitle')}
+        message={t('camera.deniedMessage')}
+      >
+        <Button label={t('common.openSettings')} onPress={openAppSettings} />
+      </CameraProblem>
+    );
+  }
+  if (isUnavailable) {
+    return (
+      <CameraProblem
+        title={title}
+        heading={t('camera.unavailableTitle')}
+        message={t('camera.unavailableMessage')}
+      >
+        <Button label={t('common.retry')} onPress={() => setIsUnavailable(false)} />
+      </CameraProblem>
+    );
+  }
+  if (!hasPermission || !isFocused) return <MediaScreen title={title} />;
+  return <Viewfinder title={title} onCapture={setCaptureUri} onUnavailable={markUnavailable} />;
 }

@@ -29,6 +29,7 @@ import { filterKeysByScenario, findPeriodIndex } from '../utils/historyKeys';
 function SearchStatus({ isSearching, count }) {
   const { t } = useLocale();
   if (isSearching) return <LoadingIndicator label={t('history.searching')} />;
+  if (count === 0) return null;
   return (
     <AppText
       aria-live="polite"
@@ -161,7 +162,13 @@ export function HistoryScreen({ route }) {
           />
         </View>
       )}
-      {hasEntries && <ScenarioFilter scenarioId={scenarioId} onChange={changeScenario} />}
+      {hasEntries && (
+        <ScenarioFilter
+          firstScenarioId={route.params?.scenarioId}
+          scenarioId={scenarioId}
+          onChange={changeScenario}
+        />
+      )}
       <HistoryList
         // A new selection starts at the top, on its first page.
         key={`${scenarioId}:${topDate}:${query}`}

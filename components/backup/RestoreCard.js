@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useGetState, useOperations, useServices } from '../../hooks/useAppContext';
@@ -18,6 +19,7 @@ import { TaskProgress } from './TaskProgress';
 
 /** `tasks` is the screen's useCancellableTask. */
 export function RestoreCard({ tasks: { task, failure, runTask, cancelTask } }) {
+  const navigation = useNavigation();
   const { t } = useLocale();
   const { backupFiles } = useServices();
   const { inspectBackup, restoreBackup } = useOperations();
@@ -103,7 +105,15 @@ export function RestoreCard({ tasks: { task, failure, runTask, cancelTask } }) {
       {failure && failure.name !== 'backup' && (
         <Notice kind="error" message={getErrorMessage(failure.error, t)} />
       )}
-      {outcome === 'complete' && <Notice icon={CircleCheckIcon} title={t('restore.complete')} />}
+      {outcome === 'complete' && (
+        <>
+          <Notice icon={CircleCheckIcon} title={t('restore.complete')} />
+          <Button
+            label={t('restore.showScenarios')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Scenarios' })}
+          />
+        </>
+      )}
       {outcome === 'incomplete' && !failure && <Notice message={t('restore.stopped')} />}
       {renderControls()}
     </Card>

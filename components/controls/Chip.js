@@ -6,12 +6,17 @@ import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
 /** A pill inside a full-size touch target. `label` is spoken, and defaults to `text`. */
-export function Chip({ text, label = text, isFilled, ...props }) {
+export function Chip({ text, label = text, isFilled, isCompact, ...props }) {
   const styles = useStyles();
   return (
     <Touchable label={label} style={styles.target} {...props}>
-      <View style={[styles.pill, isFilled && styles.filled]}>
-        <AppText variant="label" tone={isFilled ? 'onPrimary' : 'text'} isCentered>
+      <View style={[styles.pill, isCompact && styles.compact, isFilled && styles.filled]}>
+        <AppText
+          variant="label"
+          tone={isFilled ? 'onPrimary' : 'text'}
+          isCentered
+          numberOfLines={isCompact ? 1 : undefined}
+        >
           {text}
         </AppText>
       </View>
@@ -38,6 +43,7 @@ const useStyles = createStyleHook((colors) =>
       borderRadius: radii.pill,
       backgroundColor: colors.mutedSurface,
     },
+    compact: { maxWidth: 260 },
     filled: { backgroundColor: colors.primary },
   }),
 );

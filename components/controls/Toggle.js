@@ -1,26 +1,41 @@
+import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { useGuardedHandler } from '../../hooks/useGuardedHandler';
 import { useTheme } from '../../hooks/useTheme';
+import { radii, sizes, spacing } from '../../styles/tokens';
+import { Touchable } from './Touchable';
 
-// A native switch is 31 high.
-const HIT_SLOP = 8;
-
+/** The platform's switch, which is about 30 high, inside a full-size touch target. */
 export function Toggle({ label, isOn, onChange, isDisabled }) {
   const { colors } = useTheme();
-  const handleChange = useGuardedHandler(onChange);
+  // The iOS thumb is white by default, as is the track in the dark theme.
+  const iosProps = Platform.OS === 'ios' && {
+    ios_backgroundColor: colors.controlBorder,
+    thumbColor: isOn ? colors.onPrimary : undefined,
+  };
   return (
-    <Switch
+    <Touchable
       role="switch"
-      aria-label={label}
-      value={isOn}
+      label={label}
+      aria-checked={isOn}
       disabled={isDisabled}
-      hitSlop={HIT_SLOP}
-      color={colors.primary}
-      trackColor={{ true: colors.primary, false: colors.controlBorder }}
-      ios_backgroundColor={colors.controlBorder}
-      thumbColor={isOn ? colors.onPrimary : colors.mutedSurface}
-      onValueChange={handleChange}
-    />
+      style={styles.target}
+      onPress={() => onChange(!isOn)}
+    >
+      <View aria-hidden style={styles.indicator}>
+        <Switch value={isOn} disabled={isDisabled} color={colors.primary} {...iosProps} />
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  indicator: { pointerEvents: 'none' },
+});

@@ -4,15 +4,16 @@ import { useAppState } from '../../hooks/useAppContext';
 import { useLocale } from '../../hooks/useLocale';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
 import { spacing } from '../../styles/tokens';
-import { countDoneItems } from '../../utils/runs';
 import { IconTile } from '../IconTile';
 import { RowGroup } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Section } from '../layout/Section';
+import { getRunStatusText } from '../runs/runText';
 
 /** Links to the runs in progress: those of `scenarioId`, or all if it is null. */
 export function ActiveRunLinks({ scenarioId }) {
-  const { t, formatter } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { resumeRun } = useRunLauncher();
   const activeRuns = useAppState((state) => state.activeRuns);
   const runs = Object.values(activeRuns)
@@ -35,8 +36,7 @@ export function ActiveRunLinks({ scenarioId }) {
                 />
               }
               title={run.scenarioNameSnapshot}
-              value={t('run.progress', { done: countDoneItems(run), total: run.items.length })}
-              subtitle={t('run.started', { when: formatter.formatTimePhrase(run.startedAt) })}
+              subtitle={getRunStatusText(run, locale)}
               onPress={() => resumeRun(run.scenarioId)}
             />
           ))}

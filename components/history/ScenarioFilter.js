@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { useAppState } from '../../hooks/useAppContext';
 import { useHistoryEntries } from '../../hooks/useHistoryEntries';
 import { useLocale } from '../../hooks/useLocale';
-import { findById } from '../../utils/collections';
+import { findById, sortByIds } from '../../utils/collections';
 import { getKeyScenarioId } from '../../utils/historyKeys';
 import { OptionChip } from '../controls/Chip';
 import { ChipBar } from './ChipBar';
 
 /** One chip for each scenario that has entries. A deleted one takes its name from its latest. */
-export function ScenarioFilter({ scenarioId, onChange }) {
+export function ScenarioFilter({ firstScenarioId, scenarioId, onChange }) {
   const { t } = useLocale();
   const scenarios = useAppState((state) => state.scenarios);
   const latestKeys = useAppState((state) => state.latestHistoryKeys);
@@ -21,7 +21,7 @@ export function ScenarioFilter({ scenarioId, onChange }) {
 
   const options = [
     { id: null, name: t('history.all') },
-    ...scenarios.filter(({ id }) => latestKeys.has(id)),
+    ...sortByIds(scenarios, [firstScenarioId]).filter(({ id }) => latestKeys.has(id)),
     ...deletedKeys
       .filter((key) => deletedEntries.get(key))
       .map((key) => ({
@@ -35,6 +35,7 @@ export function ScenarioFilter({ scenarioId, onChange }) {
       {options.map(({ id, name }) => (
         <OptionChip
           key={id}
+          isCompact
           text={name}
           isSelected={id === scenarioId}
           onPress={() => onChange(id)}

@@ -15,7 +15,7 @@ import { CameraLayout } from './CameraLayout';
 const CAMERA_TIMEOUT_MS = 15_000;
 
 /** The live preview and its controls. `onUnavailable` must be a stable function. */
-export function Viewfinder({ onCapture, onUnavailable }) {
+export function Viewfinder({ title, onCapture, onUnavailable }) {
   const styles = useStyles();
   const { camera } = useServices();
   const { t } = useLocale();
@@ -60,7 +60,7 @@ export function Viewfinder({ onCapture, onUnavailable }) {
   );
 
   return (
-    <CameraLayout controls={controls}>
+    <CameraLayout title={title} controls={controls}>
       <camera.Preview
         ref={previewRef}
         style={StyleSheet.absoluteFill}

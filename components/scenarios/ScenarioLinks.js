@@ -5,11 +5,11 @@ import { useLastCompletion } from '../../hooks/useLastCompletion';
 import { useLocale } from '../../hooks/useLocale';
 import { useReminderStatuses } from '../../hooks/useReminderStatuses';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
-import { countDoneItems } from '../../utils/runs';
 import { BellIcon, CircleCheckIcon, HistoryIcon, PlayIcon } from '../icons';
 import { DarkCard, RowGroup } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Section } from '../layout/Section';
+import { getRunStatusText } from '../runs/runText';
 import { getWarningText } from '../reminders/reminderText';
 
 const NO_PADDING = { padding: 0, overflow: 'hidden' };
@@ -44,7 +44,8 @@ function RemindersRow({ scenarioId }) {
 /** Links from Scenario detail to today's entry, the run in progress, reminders and history. */
 export function ScenarioLinks({ scenarioId }) {
   const navigation = useNavigation();
-  const { t, formatter } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { resumeRun } = useRunLauncher();
   const run = useAppState((state) => state.activeRuns[scenarioId]);
   const { historyKey, isToday, longLabel } = useLastCompletion(scenarioId);
@@ -65,8 +66,7 @@ export function ScenarioLinks({ scenarioId }) {
           <ListRow
             icon={PlayIcon}
             title={t('summary.resume')}
-            value={t('run.progress', { done: countDoneItems(run), total: run.items.length })}
-            subtitle={t('run.started', { when: formatter.formatTimePhrase(run.startedAt) })}
+            subtitle={getRunStatusText(run, locale)}
             onPress={() => resumeRun(scenarioId)}
           />
         )}

@@ -1,0 +1,74 @@
+const DAY_MS = 86_400_000;
+
+async function openCamera({ app, openSample, pressKey }, query) {
+  await openSample(`data=sample&${query}`);
+  await pressKey('summary.resume');
+  await app.press('Front door locked', 'checkbox');
+}
+
+exports.runFlows = {
+  async run({ app, t, capture, openSample, pressKey, pressRow }) {
+    await openSample('data=sample');
+    await pressRow('Leaving home,');
+    await pressKey('common.startRun');
+    await capture('dialog-run-exists');
+    await pressKey('runPrompt.resume');
+    await capture('run');
+    await pressKey('run.abandon');
+    await capture('dialog-abandon');
+    await pressKey('run.keepRun');
+    await app.press('Stove off', 'checkbox');
+    await capture('dialog-uncheck-photo');
+    await pressKey('run.keepPhoto');
+    await pressKey('run.editItems');
+    await app.getControl(t('run.addItem')).scrollIntoViewIfNeeded();
+    await capture('run-editing');
+    await pressKey('common.done');
+    await app.press('Windows closed', 'checkbox');
+    await app.press('Front door locked', 'checkbox');
+    await capture('camera');
+    await pressKey('camera.shutter');
+    await capture('camera-review');
+    await pressKey('camera.use');
+    await app.fill(t('run.notes'), 'all good');
+    await capture('run-complete');
+    await pressKey('run.finish');
+    await capture('entry');
+    await pressKey('common.back');
+    await capture('scenario-detail-done');
+    await pressKey('common.back');
+    await capture('scenarios-done');
+  },
+
+  async earlierRun({ app, page, t, capture, openSample, pressKey }) {
+    await openSample('data=sample&notifications=denied');
+    await app.press(t('scenarios.startNamed', { name: 'Weekend trip' }));
+    for (const title of ['Passport', 'Charger', 'Medication']) await app.press(title, 'checkbox');
+    await app.getControl(t('run.finish')).waitFor();
+    await page.clock.fastForward(2 * DAY_MS);
+    await openSample('notifications=denied');
+    await capture('scenarios-earlier-run');
+    await pressKey('summary.resume');
+    await capture('dialog-earlier-run');
+    await pressKey('runPrompt.resume');
+    await capture('run-earlier');
+  },
+
+  async cameraProblems(tools) {
+    await openCamera(tools, 'camera=denied');
+    await tools.capture('camera-denied');
+    await openCamera(tools, 'camera=unavailable');
+    await tools.capture('camera-unavailable');
+    await openCamera(tools, 'storage=full');
+    await tools.pressKey('camera.shutter');
+    await tools.pressKey('camera.use');
+    await tools.capture('camera-storage-full');
+  },
+
+  async failedWrite({ app, capture, openSample, pressKey }) {
+    await openSample('data=sample&storage=failing');
+    await pressKey('summary.resume');
+    await app.press('Windows closed', 'checkbox');
+    await capture('toast-save-failed');
+  },
+};
