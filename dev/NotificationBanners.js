@@ -15,18 +15,26 @@ export function NotificationBanners({ notifier }) {
             style={styles.content}
             onPress={() => notifier.tapNotification(request, false)}
           >
-            <Text style={typography.strong}>{request.title}</Text>
-            <Text style={typography.caption}>{request.body}</Text>
+            <Text maxFontSizeMultiplier={1} style={typography.strong}>
+              {request.title}
+            </Text>
+            <Text maxFontSizeMultiplier={1} style={typography.caption}>
+              {request.body}
+            </Text>
           </Pressable>
           <Pressable role="button" onPress={() => notifier.tapNotification(request, true)}>
-            <Text style={typography.label}>{labels.snoozeLabel}</Text>
+            <Text maxFontSizeMultiplier={1} style={typography.label}>
+              {labels.snoozeLabel}
+            </Text>
           </Pressable>
           <Pressable
             role="button"
             aria-label="Dismiss"
             onPress={() => notifier.dismiss(request.id)}
           >
-            <Text style={typography.header}>×</Text>
+            <Text maxFontSizeMultiplier={1} style={typography.header}>
+              ×
+            </Text>
           </Pressable>
         </View>
       ))}

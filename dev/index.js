@@ -5,9 +5,12 @@ import { useEffect, useState } from 'react';
 
 import { App } from '../App';
 import { createPreviewServices } from './createPreviewServices';
+import { emulateFontScale } from './emulateFontScale';
 import { NotificationBanners } from './NotificationBanners';
 
-const servicesPromise = createPreviewServices(new URL(window.location.href));
+const url = new URL(window.location.href);
+const servicesPromise = createPreviewServices(url);
+if (url.searchParams.has('fontScale')) emulateFontScale(Number(url.searchParams.get('fontScale')));
 
 function PreviewApp() {
   const [services, setServices] = useState(null);

@@ -112,14 +112,18 @@ export function ScenarioDetailScreen({ navigation, route }) {
         header={listHeader}
         footer={listFooter}
         renderRow={(action, rowProps) => (
-          <SwipeToDelete onDelete={() => deleteAction(action)}>
-            <ActionRow
-              action={action}
-              scenario={scenario}
-              onPress={() => openScreen('ActionEditor', { actionId: action.id })}
-              {...rowProps}
-            />
-          </SwipeToDelete>
+          <SwipeToDelete
+            onDelete={() => deleteAction(action)}
+            renderRow={(swipeProps) => (
+              <ActionRow
+                action={action}
+                scenario={scenario}
+                onPress={() => openScreen('ActionEditor', { actionId: action.id })}
+                {...rowProps}
+                {...swipeProps}
+              />
+            )}
+          />
         )}
         onReorder={(orderedIds) => reorderActions(scenarioId, orderedIds)}
         onDelete={deleteAction}

@@ -114,4 +114,4 @@ export const durations = { checkMark: 200, progress: 250, fade: 180 };
 export const shadows = { lifted: '0px 6px 16px rgba(0, 0, 0, 0.18)' };
 
 // Bars and fixed grids keep a bounded size, as the system's own do. All other text scales freely.
-export const MAX_BAR_FONT_SCALE = 1.5;
+export const MAX_BAR_FONT_SCALE = 1.35;

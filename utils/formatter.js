@@ -132,7 +132,7 @@ export function createFormatter({ t, language, uses24HourClock, today }) {
   function formatByteCount(totalByteCount) {
     const { unit, byteCount } =
       BYTE_UNITS.find((candidate) => totalByteCount >= candidate.byteCount) ?? BYTE_UNITS[2];
-    const amount = (totalByteCount / byteCount).toLocaleString(language, {
+    const amount = Math.max(1, totalByteCount / byteCount).toLocaleString(language, {
       maximumFractionDigits: unit === 'kB' ? 0 : 1,
     });
     return `${amount}\u00A0${unit}`;

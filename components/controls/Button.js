@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useHasSpaceForIcons } from '../../hooks/useContentWidth';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
@@ -18,6 +19,7 @@ const TONES = {
 export function Button({ label, icon: Icon, variant = 'primary', isDisabled, style, ...props }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasSpaceForIcons = useHasSpaceForIcons();
   const appliedVariant = isDisabled ? 'disabled' : variant;
   const tone = TONES[appliedVariant];
   return (
@@ -27,7 +29,7 @@ export function Button({ label, icon: Icon, variant = 'primary', isDisabled, sty
       style={[styles.button, styles[appliedVariant], style]}
       {...props}
     >
-      {Icon && <Icon size={20} color={colors[tone]} />}
+      {Icon && hasSpaceForIcons && <Icon size={20} color={colors[tone]} />}
       <AppText variant="strong" tone={tone} isCentered style={styles.label}>
         {label}
       </AppText>

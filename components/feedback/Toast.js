@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastContext } from '../../hooks/useFeedback';
-import { radii, sizes, spacing } from '../../styles/tokens';
+import { radii, shadows, sizes, spacing, summaryColors } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { TextButton } from '../controls/TextButton';
 import { AnimatedRow } from '../layout/AnimatedRow';
@@ -43,7 +43,10 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 0,
     padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: summaryColors.border,
     borderRadius: radii.control,
+    boxShadow: shadows.lifted,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: spacing.md },
 });

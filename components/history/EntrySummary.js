@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { CircleCheckIcon } from '../icons';
 import { Card, DarkCard } from '../layout/Card';
 import { Section } from '../layout/Section';
+import { ScenarioName } from '../scenarios/ScenarioName';
 
 /** The top of a history entry: its day, name, times and notes. */
 export function EntrySummary({ run }) {
@@ -26,9 +27,7 @@ export function EntrySummary({ run }) {
             {formatter.formatDayHeading(getCompletionDate(run))}
           </AppText>
         </View>
-        <AppText role="heading" variant="display">
-          {run.scenarioNameSnapshot}
-        </AppText>
+        <ScenarioName name={run.scenarioNameSnapshot} />
         <View style={styles.times}>
           {times.map(({ label, timeMs }) => (
             <View key={label} accessible style={styles.shrinkable}>

@@ -9,7 +9,7 @@ import { getThumbnailPath } from '../../utils/photoPaths';
 import { getCompletionDate, listPhotoPaths } from '../../utils/runs';
 import { AppText } from '../AppText';
 import { Touchable } from '../controls/Touchable';
-import { IconTile } from '../IconTile';
+import { DecorativeTile } from '../DecorativeTile';
 import { Card } from '../layout/Card';
 import { Thumbnail } from '../photos/Thumbnail';
 
@@ -52,7 +52,11 @@ export const HistoryRow = memo(function HistoryRow({ historyKey, run }) {
         style={styles.row}
         onPress={() => navigation.navigate('HistoryEntry', { historyKey })}
       >
-        <IconTile icon={run.scenarioIconSnapshot} color={run.scenarioColorSnapshot} size={40} />
+        <DecorativeTile
+          icon={run.scenarioIconSnapshot}
+          color={run.scenarioColorSnapshot}
+          size={40}
+        />
         <View style={styles.text}>
           <View style={styles.titleLine}>
             <AppText variant="strong" style={styles.name}>

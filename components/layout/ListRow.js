@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasSpaceForIcons } from '../../hooks/useContentWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
@@ -22,9 +23,10 @@ export function ListRow({
   onPress,
 }) {
   const { colors } = useTheme();
+  const hasSpaceForIcons = useHasSpaceForIcons();
   const content = (
     <>
-      {Icon ? <Icon size={20} color={colors.text} /> : leading}
+      {hasSpaceForIcons && (Icon ? <Icon size={20} color={colors.text} /> : leading)}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant="strong" style={styles.shrinkable}>

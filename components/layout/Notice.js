@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasSpaceForIcons } from '../../hooks/useContentWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
@@ -20,6 +21,7 @@ const KINDS = {
 export function Notice({ kind = 'info', icon, title, message }) {
   const { colors } = useTheme();
   const { fill, tone, messageTone } = KINDS[kind];
+  const hasSpaceForIcons = useHasSpaceForIcons();
   const Icon = icon ?? KINDS[kind].icon;
   return (
     <View
@@ -28,7 +30,7 @@ export function Notice({ kind = 'info', icon, title, message }) {
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
-      <Icon size={20} color={colors[tone]} />
+      {hasSpaceForIcons && <Icon size={20} color={colors[tone]} />}
       <View style={styles.text}>
         {title && (
           <AppText variant="strong" tone={tone}>

@@ -11,8 +11,11 @@ import { TrashIcon } from '../icons';
 
 const DELETE_DISTANCE = 88;
 
-/** Calls `onDelete` after a swipe to the left. The row slides back if that rejects. */
-export function SwipeToDelete({ onDelete, children }) {
+/**
+ * Calls `onDelete` after a swipe to the left. The row slides back if that rejects.
+ * `renderRow(touchableProps)` must spread the props, so that a swipe is not also a press.
+ */
+export function SwipeToDelete({ onDelete, renderRow }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useLocale();
@@ -52,7 +55,7 @@ export function SwipeToDelete({ onDelete, children }) {
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}
     >
-      <View style={isSwiping && styles.unpressable}>{children}</View>
+      {renderRow({ disabled: isSwiping })}
     </ReanimatedSwipeable>
   );
 }
@@ -61,7 +64,6 @@ const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     container: { borderRadius: radii.card },
     swiping: { backgroundColor: colors.dangerFill },
-    unpressable: { pointerEvents: 'none' },
     deleteLabel: {
       flex: 1,
       flexDirection: 'row',

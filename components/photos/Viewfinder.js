@@ -14,11 +14,36 @@ import { CameraLayout } from './CameraLayout';
 
 const CAMERA_TIMEOUT_MS = 15_000;
 
+function CameraControls({ isReady, isTorchOn, onShutterPress, onTorchPress }) {
+  const styles = useStyles();
+  const { t } = useLocale();
+  return (
+    <View style={styles.controls}>
+      <View style={styles.spacer} />
+      <Touchable
+        label={t('camera.shutter')}
+        // On Android, a capture that starts before the camera is ready never settles.
+        disabled={!isReady}
+        style={[styles.shutter, !isReady && styles.disabled]}
+        onPress={onShutterPress}
+      >
+        <View style={styles.shutterFill} />
+      </Touchable>
+      <IconButton
+        role="switch"
+        aria-checked={isTorchOn}
+        icon={isTorchOn ? FlashlightIcon : FlashlightOffIcon}
+        tone={isTorchOn ? 'warning' : 'text'}
+        label={t('camera.torch')}
+        onPress={onTorchPress}
+      />
+    </View>
+  );
+}
+
 /** The live preview and its controls. `onUnavailable` must be a stable function. */
 export function Viewfinder({ title, onCapture, onUnavailable }) {
-  const styles = useStyles();
   const { camera } = useServices();
-  const { t } = useLocale();
   const previewRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -37,26 +62,12 @@ export function Viewfinder({ title, onCapture, onUnavailable }) {
   }
 
   const controls = (
-    <View style={styles.controls}>
-      <View style={styles.spacer} />
-      <Touchable
-        label={t('camera.shutter')}
-        // On Android, a capture that starts before the camera is ready never settles.
-        disabled={!isReady}
-        style={[styles.shutter, !isReady && styles.disabled]}
-        onPress={takePicture}
-      >
-        <View style={styles.shutterFill} />
-      </Touchable>
-      <IconButton
-        role="switch"
-        aria-checked={isTorchOn}
-        icon={isTorchOn ? FlashlightIcon : FlashlightOffIcon}
-        tone={isTorchOn ? 'warning' : 'text'}
-        label={t('camera.torch')}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-      />
-    </View>
+    <CameraControls
+      isReady={isReady}
+      isTorchOn={isTorchOn}
+      onShutterPress={takePicture}
+      onTorchPress={() => setIsTorchOn(!isTorchOn)}
+    />
   );
 
   return (

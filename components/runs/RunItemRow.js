@@ -11,8 +11,8 @@ import { AppText } from '../AppText';
 import { CheckMark } from '../controls/CheckMark';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
+import { DecorativeTile } from '../DecorativeTile';
 import { CameraIcon, TrashIcon } from '../icons';
-import { IconTile } from '../IconTile';
 import { AnimatedRow } from '../layout/AnimatedRow';
 import { Card } from '../layout/Card';
 import { Thumbnail } from '../photos/Thumbnail';
@@ -54,7 +54,7 @@ export const RunItemRow = memo(function RunItemRow({ item, color, icon, canRemov
             )}
           </View>
           {!item.photoUri && !canRemove && (
-            <IconTile
+            <DecorativeTile
               icon={item.actionIconSnapshot ?? icon}
               color={item.actionColorSnapshot ?? color}
               hasBackground={false}

@@ -5,8 +5,8 @@ import { createStyleHook, useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Touchable } from '../controls/Touchable';
+import { DecorativeTile } from '../DecorativeTile';
 import { CameraIcon } from '../icons';
-import { IconTile } from '../IconTile';
 import { Card } from '../layout/Card';
 
 /** An action without its own colour or icon takes the scenario's. */
@@ -19,7 +19,7 @@ export function ActionRow({ action, scenario, ...touchableProps }) {
   return (
     <Card>
       <Touchable label={label} style={styles.row} {...touchableProps}>
-        <IconTile
+        <DecorativeTile
           icon={action.icon ?? scenario.icon}
           color={action.color ?? scenario.color}
           size={36}

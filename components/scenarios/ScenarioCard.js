@@ -10,8 +10,8 @@ import { AppText } from '../AppText';
 import { Chip } from '../controls/Chip';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
+import { DecorativeTile } from '../DecorativeTile';
 import { PlayIcon } from '../icons';
-import { IconTile } from '../IconTile';
 import { Card } from '../layout/Card';
 
 export function ScenarioCard({ scenario, actionCount, rowProps }) {
@@ -31,7 +31,7 @@ export function ScenarioCard({ scenario, actionCount, rowProps }) {
         onPress={() => navigation.navigate('ScenarioDetail', { scenarioId })}
         {...rowProps}
       >
-        <IconTile icon={scenario.icon} color={scenario.color} />
+        <DecorativeTile icon={scenario.icon} color={scenario.color} />
         <View style={styles.text}>
           <AppText variant="cardTitle">{name}</AppText>
           <AppText variant="caption" tone="textTertiary">
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   text: { flex: 1 },
-  trailing: { justifyContent: 'center', paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  trailing: { justifyContent: 'center', paddingRight: spacing.lg, paddingVertical: spacing.xs },
 });

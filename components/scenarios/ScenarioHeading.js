@@ -2,16 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
+import { DecorativeTile } from '../DecorativeTile';
+import { ScenarioName } from './ScenarioName';
 
 export function ScenarioHeading({ scenario, detail }) {
   return (
     <View style={styles.heading}>
-      <IconTile icon={scenario.icon} color={scenario.color} size={64} />
+      <DecorativeTile icon={scenario.icon} color={scenario.color} size={64} />
       <View style={styles.text}>
-        <AppText role="heading" variant="display">
-          {scenario.name}
-        </AppText>
+        <ScenarioName name={scenario.name} />
         {detail && (
           <AppText variant="caption" tone="textTertiary">
             {detail}
@@ -23,6 +22,6 @@ export function ScenarioHeading({ scenario, detail }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1 },
 });

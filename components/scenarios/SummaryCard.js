@@ -1,34 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasSpaceForIcons } from '../../hooks/useContentWidth';
 import { useHomeSummary } from '../../hooks/useHomeSummary';
 import { useLastCompletion } from '../../hooks/useLastCompletion';
 import { useLocale } from '../../hooks/useLocale';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
 import { useScenarioRecords } from '../../hooks/useScenario';
-import { spacing } from '../../styles/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/tokens';
 import { countDoneItems, getStartDate, isItemDone } from '../../utils/runs';
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
-import { IconTile } from '../IconTile';
+import { DecorativeTile } from '../DecorativeTile';
 import { DarkCard } from '../layout/Card';
 import { ProgressRing } from './ProgressRing';
-
-// Longer names use a smaller title, so that they wrap between words.
-const MAX_DISPLAY_NAME_LENGTH = 14;
+import { ScenarioName } from './ScenarioName';
 
 function SummaryLayout({ overline, name, detail, graphic, buttonLabel, onPress }) {
+  const hasSpaceForIcons = useHasSpaceForIcons();
   return (
     <DarkCard style={styles.card}>
-      <View style={styles.top}>
-        <View style={styles.text}>
+      <View style={hasSpaceForIcons ? styles.top : styles.stackedTop}>
+        <View style={[styles.text, hasSpaceForIcons && styles.fill]}>
           <AppText variant="overline" tone="textTertiary">
             {overline}
           </AppText>
-          <AppText variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}>
-            {name}
-          </AppText>
-          <AppText variant="caption" tone="textSecondary">
+          <ScenarioName name={name} />
+          <AppText variant="caption" tone="textSecondary" numberOfLines={3}>
             {detail}
           </AppText>
         </View>
@@ -66,6 +64,7 @@ function InProgressSummary({ scenario, run }) {
             variant={progress.total < 10 ? 'header' : 'label'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {`${progress.done}/${progress.total}`}
           </AppText>
@@ -86,7 +85,7 @@ function DoneSummary({ scenario, historyKey }) {
       overline={t('summary.finished')}
       name={scenario.name}
       detail={longLabel}
-      graphic={<IconTile icon={scenario.icon} color={scenario.color} size={64} />}
+      graphic={<DecorativeTile icon={scenario.icon} color={scenario.color} size={64} />}
       buttonLabel={t('summary.view')}
       onPress={() => navigation.navigate('HistoryEntry', { historyKey })}
     />
@@ -106,7 +105,7 @@ function ReadySummary({ scenario, nextFireAt }) {
           ? t('summary.reminder', { when: formatter.formatDayAndTime(nextFireAt) })
           : t('common.actionCount', { count: actions.length })
       }
-      graphic={<IconTile icon={scenario.icon} color={scenario.color} size={64} />}
+      graphic={<DecorativeTile icon={scenario.icon} color={scenario.color} size={64} />}
       buttonLabel={t('common.startRun')}
       onPress={() => startRun(scenario.id)}
     />
@@ -128,6 +127,8 @@ export function SummaryCard() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: spacing.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedTop: { gap: spacing.md },
+  fill: { flex: 1 },
+  text: { gap: spacing.xs },
 });

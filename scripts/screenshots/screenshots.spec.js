@@ -1,9 +1,10 @@
 // Captures every flow in every variant, into screenshots/<variant>/<state>.png.
+// It also fails on a touch target smaller than 44 × 44.
 const path = require('node:path');
 
 const { createInstance } = require('i18next');
 
-const { test } = require('../../test/e2e/previewTest');
+const { expect, test } = require('../../test/e2e/previewTest');
 const { dataFlows } = require('./dataFlows');
 const { historyFlows } = require('./historyFlows');
 const { reminderFlows } = require('./reminderFlows');
@@ -56,10 +57,11 @@ for (const { size, language, colorScheme, textScale } of VARIANTS) {
           await page.waitForTimeout(ANIMATION_MS);
           const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`);
           await page.screenshot({ path: filePath });
+          expect(await app.listSmallControls(), `Touch targets in ${stateName}`).toEqual([]);
         }
 
         async function openSample(query) {
-          await app.open(query);
+          await app.open(textScale === 1 ? query : `${query}&fontScale=${textScale}`);
           await page.getByRole('heading').first().waitFor();
         }
 
@@ -70,7 +72,6 @@ for (const { size, language, colorScheme, textScale } of VARIANTS) {
         }
 
         const pressKey = (key, role) => app.press(t(key), role);
-        await app.scaleText(textScale);
         await runFlow({ app, page, t, capture, openSample, pressKey, pressRow });
       });
     }
