@@ -4,9 +4,13 @@ const { test: baseTest, expect } = require('@playwright/test');
 const START_TIME = new Date('2027-01-10T08:12:00+01:00');
 const LONG_PRESS_MS = 600;
 const DRAG_STEP_COUNT = 20;
+const MIN_TOUCH_TARGET = 44;
+const CONTROL_SELECTOR =
+  ':is([role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]):not([data-testid=notificationBanner] *)';
 
+// `force` accepts a control under a gesture layer, such as a photo in the viewer.
 async function getCenter(locator) {
-  await locator.hover();
+  await locator.hover({ force: true });
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
@@ -35,6 +39,22 @@ function createDriver(page) {
     fill: (name, text) => getControl(name, 'textbox').fill(text),
     fillPicker: (mode, value) => page.locator(`input[type=${mode}]`).fill(value),
 
+    /** Resolves to the names of the app's visible controls that are smaller than a touch target. */
+    listSmallControls() {
+      return page.locator(CONTROL_SELECTOR).evaluateAll(
+        (elements, minSize) =>
+          elements
+            .filter(
+              (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+            )
+            .filter(
+              ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize,
+            )
+            .map((element) => element.ariaLabel),
+        MIN_TOUCH_TARGET,
+      );
+    },
+
     async dragAbove(sourceLocator, targetLocator) {
       const target = await getCenter(targetLocator);
       const source = await getCenter(sourceLocator);
@@ -57,20 +77,6 @@ function createDriver(page) {
       const downloadPromise = page.waitForEvent('download');
       await getControl(buttonName).click();
       return (await downloadPromise).path();
-    },
-
-    /** Multiplies every font size and line height, as a phone's text size setting does. */
-    scaleText(scale) {
-      return page.addInitScript((fontScale) => {
-        const { insertRule } = CSSStyleSheet.prototype;
-        CSSStyleSheet.prototype.insertRule = function insertScaledRule(rule, index) {
-          const scaledRule = rule.replace(
-            /(font-size|line-height):([\d.]+)px/g,
-            (_, property, size) => `${property}:${size * fontScale}px`,
-          );
-          return insertRule.call(this, scaledRule, index);
-        };
-      }, scale);
     },
   };
 }
