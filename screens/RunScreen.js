@@ -49,28 +49,32 @@ function RunContent({ navigation, run }) {
     navigation.goBack();
   }
 
+  // Finish and Abandon are hidden during editing, so that neither drops a title that is still typed.
+  if (isEditing) {
+    const form = <RunItemForm scenarioId={scenarioId} onClose={() => setIsEditing(false)} />;
+    return (
+      <Screen title={run.scenarioNameSnapshot}>
+        <RunItemList ref={listRef} run={run} isEditing footer={form} />
+      </Screen>
+    );
+  }
+
   const listFooter = (
     <View style={layoutStyles.sections}>
-      {isEditing ? (
-        <RunItemForm scenarioId={scenarioId} onClose={() => setIsEditing(false)} />
-      ) : (
-        <Button
-          variant="text"
-          icon={ListPlusIcon}
-          label={t('run.editItems')}
-          onPress={() => setIsEditing(true)}
-        />
-      )}
-      {!isEditing && (
-        <TextField
-          multiline
-          label={t('run.notes')}
-          placeholder={t('run.notesPlaceholder')}
-          value={notes}
-          error={error}
-          onChangeText={changeNotes}
-        />
-      )}
+      <Button
+        variant="text"
+        icon={ListPlusIcon}
+        label={t('run.editItems')}
+        onPress={() => setIsEditing(true)}
+      />
+      <TextField
+        multiline
+        label={t('run.notes')}
+        placeholder={t('run.notesPlaceholder')}
+        value={notes}
+        error={error}
+        onChangeText={changeNotes}
+      />
     </View>
   );
 
@@ -96,7 +100,7 @@ function RunContent({ navigation, run }) {
         />
       }
     >
-      <RunItemList ref={listRef} run={run} isEditing={isEditing} footer={listFooter} />
+      <RunItemList ref={listRef} run={run} isEditing={false} footer={listFooter} />
     </Screen>
   );
 }

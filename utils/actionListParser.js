@@ -1,4 +1,6 @@
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+// A spreadsheet quotes a cell that holds a line break.
+const QUOTED_CELL = /^"(?:[^"]|""){1,400}"(?=\t|$)/gm;
 // Zero-width joiners are absent from this set because emoji and some scripts need them.
 const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u001A\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -85,6 +87,7 @@ export function parseActionTitles(text) {
   const lines = text
     .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC')
+    .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join(' '))
     .split(LINE_BREAK)
     .map((line) => removeMarkers(removeWrapper(line.trim())));
   const numberMarkers = [...NUMBER_MARKERS, ...findSequencePatterns(lines)];

@@ -27,7 +27,7 @@ export function ListRow({
   const content = (
     <>
       {hasSpaceForIcons && (Icon ? <Icon size={20} color={colors.text} /> : leading)}
-      <View style={styles.text}>
+      <View style={rowStyles.text}>
         <View style={styles.titleLine}>
           <AppText variant="strong" style={styles.shrinkable}>
             {title}
@@ -48,16 +48,16 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
   const label = [title, value, subtitle].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} style={styles.row} onPress={onPress}>
+    <Touchable label={label} style={rowStyles.row} onPress={onPress}>
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const rowStyles = StyleSheet.create({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -67,6 +67,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+});
+
+const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

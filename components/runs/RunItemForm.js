@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useOperations } from '../../hooks/useAppContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGuardedHandler } from '../../hooks/useGuardedHandler';
 import { useLocale } from '../../hooks/useLocale';
 import { validateActionTitle } from '../../utils/validation';
@@ -16,6 +17,7 @@ export function RunItemForm({ scenarioId, onClose }) {
   const { addRunItem } = useOperations();
   const [title, setTitle] = useState('');
   const [error, setError] = useState(null);
+  useDiscardGuard(title.trim() !== '');
 
   /** Resolves to false if the title is invalid. */
   async function addItem() {
@@ -35,6 +37,9 @@ export function RunItemForm({ scenarioId, onClose }) {
 
   return (
     <Card hasPadding>
+      <AppText variant="caption" tone="textTertiary">
+        {t('run.editHint')}
+      </AppText>
       <TextField
         label={t('run.newItem')}
         value={title}
@@ -44,13 +49,10 @@ export function RunItemForm({ scenarioId, onClose }) {
         onChangeText={setTitle}
         onSubmitEditing={handleAdd}
       />
-      <AppText variant="caption" tone="textTertiary">
-        {t('run.editHint')}
-      </AppText>
       <ButtonRow
         buttons={[
           { label: t('run.addItem'), icon: PlusIcon, variant: 'secondary', onPress: handleAdd },
-          { label: t('common.done'), variant: 'secondary', onPress: handleClose },
+          { label: t('common.done'), onPress: handleClose },
         ]}
       />
     </Card>

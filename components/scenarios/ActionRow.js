@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
-import { radii, sizes, spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Touchable } from '../controls/Touchable';
 import { DecorativeTile } from '../DecorativeTile';
 import { CameraIcon } from '../icons';
 import { Card } from '../layout/Card';
+import { rowStyles } from '../layout/ListRow';
 
 /** An action without its own colour or icon takes the scenario's. */
 export function ActionRow({ action, scenario, ...touchableProps }) {
@@ -18,7 +19,7 @@ export function ActionRow({ action, scenario, ...touchableProps }) {
 
   return (
     <Card>
-      <Touchable label={label} style={styles.row} {...touchableProps}>
+      <Touchable label={label} style={[rowStyles.row, styles.row]} {...touchableProps}>
         <DecorativeTile
           icon={action.icon ?? scenario.icon}
           color={action.color ?? scenario.color}
@@ -42,14 +43,7 @@ export function ActionRow({ action, scenario, ...touchableProps }) {
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
-    row: {
-      minHeight: sizes.row,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: 10,
-    },
+    row: { paddingVertical: 10 },
     content: {
       flex: 1,
       flexDirection: 'row',

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import {
   changeAppState,
@@ -18,6 +19,7 @@ import {
   readStoredValue,
   restartApp,
   sendEvent,
+  settleApp,
 } from '../support/app';
 import { setClock } from '../support/clock';
 import { createPhotoAction } from '../support/session';
@@ -114,6 +116,17 @@ describe('notes', () => {
 
     expectText('Finished');
     expectText('all good');
+  });
+
+  test('are scrolled into view when the keyboard opens', async () => {
+    await openRun();
+
+    act(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 300 } }),
+    );
+    await settleApp();
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
   });
 
   test('over 2,000 characters are kept, with an error, and block Finish', async () => {
@@ -278,9 +291,30 @@ describe('part of a scenario', () => {
 
     await enterText('One-off action', 'Umbrella');
     await pressControl('Add');
+    await pressControl('Done');
 
     expect(getControl(/^Finish/)).toBeDisabled();
     expect(readStoredValue(device, 'actions')).toHaveLength(1);
+  });
+
+  test('Done adds a one-off item that is still typed', async () => {
+    await openRun();
+    await pressControl('Add or remove actions');
+    await enterText('One-off action', 'Umbrella');
+
+    await pressControl('Done');
+
+    expect(listControlNames(/./, 'checkbox')).toEqual(['Keys', 'Umbrella']);
+  });
+
+  test('leaving with a typed one-off item asks first', async () => {
+    await openRun();
+    await pressControl('Add or remove actions');
+    await enterText('One-off action', 'Umbrella');
+
+    await pressControl('Back');
+
+    expectText('Discard changes?');
   });
 
   test('an empty one-off item is refused', async () => {

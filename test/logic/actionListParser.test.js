@@ -96,6 +96,14 @@ test.each([
   expect(parseActionTitles(title)).toEqual([title]);
 });
 
+test('joins the lines of a quoted spreadsheet cell', () => {
+  expect(parseActionTitles('Keys\r\n"Phone\ncharger"\r\n"12"" pizza"')).toEqual([
+    'Keys',
+    'Phone charger',
+    '12" pizza',
+  ]);
+});
+
 test('keeps a sign that follows a bullet', () => {
   expect(parseActionTitles('- -18 °C freezer')).toEqual(['-18 °C freezer']);
 });
