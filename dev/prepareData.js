@@ -7,7 +7,7 @@ import { appendActions } from '../utils/actions';
 import { toLocalDate, toTimeMs } from '../utils/dates';
 import { createId } from '../utils/identifiers';
 import { createPhotoPath, listFilePaths } from '../utils/photoPaths';
-import { createCompletedRun, createRun } from '../utils/runs';
+import { createCompletedRun, createDoneFields, createRun } from '../utils/runs';
 import { drawScene } from './drawScene';
 import { LONG_SCENARIOS, SAMPLE_SCENARIOS } from './sampleScenarios';
 
@@ -33,8 +33,11 @@ function createReminder(scenarioId, { dayOffset, ...fields }, today) {
 function createSampleRun(scenario, actions, startedAt, doneCount) {
   const run = createRun(scenario, actions, startedAt);
   run.items.slice(0, doneCount).forEach((item, index) => {
-    item.doneAt = startedAt + (index + 1) * MINUTE_MS;
-    if (item.requiresPhoto) item.photoUri = createPhotoPath(run.id, item.doneAt);
+    const doneAt = startedAt + (index + 1) * MINUTE_MS;
+    Object.assign(
+      item,
+      createDoneFields(doneAt, item.requiresPhoto ? createPhotoPath(run.id, doneAt) : null),
+    );
   });
   return run;
 }

@@ -24,7 +24,7 @@ function PhotoPager({ run, photos, initialIndex }) {
   const galleryRef = useRef(null);
   const { actionTitleSnapshot: title, doneAt } = photos[index];
   // A run in progress shows its times in the current time zone.
-  const utcOffsetMinutes = run.status === 'completed' ? run.utcOffsetMinutes : undefined;
+  const utcOffsetMinutes = run.utcOffsetMinutes ?? undefined;
   const hasSeveralPhotos = photos.length > 1;
 
   function showPhoto(newIndex) {

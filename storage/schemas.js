@@ -11,7 +11,7 @@ import {
 import { ALL_WEEKDAYS } from '../constants/time';
 import { ID_PATTERN } from '../utils/identifiers';
 import { getPhotoRunId, PHOTO_PATH_PATTERN } from '../utils/photoPaths';
-import { areAllItemsDone, listPhotoPaths } from '../utils/runs';
+import { areAllItemsDone, isItemDone, listPhotoPaths } from '../utils/runs';
 import { validateActionTitle, validateNotes, validateScenarioName } from '../utils/validation';
 
 // A history key has 13 digits for the time.
@@ -44,6 +44,7 @@ const iconSchema = v.picklist(ICON_NAMES);
 const nameSchema = createTextSchema(validateScenarioName);
 const titleSchema = createTextSchema(validateActionTitle);
 const indexSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
+const utcOffsetSchema = createIntegerSchema(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES);
 export const timeSchema = createIntegerSchema(0, MAX_TIME_MS);
 
 export const settingsSchema = v.object({
@@ -106,19 +107,25 @@ const runItemSchema = v.object({
   requiresPhoto: v.boolean(),
   sortIndex: indexSchema,
   doneAt: v.nullable(timeSchema),
+  doneUtcOffsetMinutes: v.nullable(utcOffsetSchema),
   photoUri: v.nullable(createPatternSchema(PHOTO_PATH_PATTERN)),
 });
+
+function isConsistentItem(item) {
+  const isDone = isItemDone(item);
+  return (
+    (item.doneUtcOffsetMinutes !== null) === isDone &&
+    (item.photoUri !== null) === (isDone && item.requiresPhoto)
+  );
+}
 
 function isConsistentRun(run) {
   const hasValidStatus =
     run.status === 'completed'
-      ? run.completedAt !== null && areAllItemsDone(run)
-      : run.completedAt === null;
-  const hasPhotoExactlyWhenDone = run.items.every(
-    (item) => (item.photoUri !== null) === (item.requiresPhoto && item.doneAt !== null),
-  );
+      ? run.completedAt !== null && run.utcOffsetMinutes !== null && areAllItemsDone(run)
+      : run.completedAt === null && run.utcOffsetMinutes === null;
   const ownsItsPhotos = listPhotoPaths(run).every((path) => getPhotoRunId(path) === run.id);
-  return hasValidStatus && hasPhotoExactlyWhenDone && ownsItsPhotos;
+  return hasValidStatus && run.items.every(isConsistentItem) && ownsItsPhotos;
 }
 
 export const runSchema = v.pipe(
@@ -131,7 +138,7 @@ export const runSchema = v.pipe(
     status: v.picklist(['in_progress', 'completed']),
     startedAt: timeSchema,
     completedAt: v.nullable(timeSchema),
-    utcOffsetMinutes: createIntegerSchema(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES),
+    utcOffsetMinutes: v.nullable(utcOffsetSchema),
     notes: createTextSchema(validateNotes),
     items: v.pipe(
       createCollectionSchema(runItemSchema),

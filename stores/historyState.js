@@ -1,4 +1,4 @@
-import { getKeyScenarioId, indexLatestKeys, insertHistoryKey } from '../utils/historyKeys';
+import { indexLatestKeys, insertHistoryKeys, sortHistoryKeys } from '../utils/historyKeys';
 
 // `historyKeys` is sorted newest first. `latestHistoryKeys` maps each scenario id to its newest key.
 
@@ -6,14 +6,12 @@ export function createHistoryState(historyKeys) {
   return { historyKeys, latestHistoryKeys: indexLatestKeys(historyKeys) };
 }
 
-/** Adds one key without scanning the others. */
-export function addHistoryKey({ historyKeys, latestHistoryKeys }, historyKey) {
-  const scenarioId = getKeyScenarioId(historyKey);
-  const isLatest = historyKey > (latestHistoryKeys.get(scenarioId) ?? '');
+/** Adds `addedKeys` without scanning the whole history. */
+export function addHistoryKeys({ historyKeys, latestHistoryKeys }, addedKeys) {
   return {
-    historyKeys: insertHistoryKey(historyKeys, historyKey),
-    latestHistoryKeys: isLatest
-      ? new Map(latestHistoryKeys).set(scenarioId, historyKey)
-      : latestHistoryKeys,
+    historyKeys: insertHistoryKeys(historyKeys, addedKeys),
+    latestHistoryKeys: indexLatestKeys(
+      sortHistoryKeys([...latestHistoryKeys.values(), ...addedKeys]),
+    ),
   };
 }

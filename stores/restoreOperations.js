@@ -5,7 +5,7 @@ import { AppError, rethrowAs, toAppError } from '../utils/AppError';
 import { mergeCollections } from '../utils/backupMerge';
 import { listFilePaths } from '../utils/photoPaths';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
-import { addHistoryKey } from './historyState';
+import { addHistoryKeys } from './historyState';
 import { createRunComparer, planRestore } from './restorePlanner';
 import { selectIsEmptyInstall } from './selectors';
 
@@ -64,7 +64,7 @@ export function createRestoreOperations(context) {
         }
         const completedRuns = newRuns.filter(({ status }) => status === 'completed');
         const historyKeys = await writeCompletedRuns(storage, completedRuns);
-        setState((state) => historyKeys.reduce(addHistoryKey, state));
+        setState((state) => addHistoryKeys(state, historyKeys));
         await cleanup.unmarkPhotos(photoPaths);
       });
     }

@@ -12,40 +12,36 @@ import {
   removeById,
   updateById,
 } from '../utils/collections';
-import { getUtcOffsetMinutes } from '../utils/dates';
 import { logError } from '../utils/logError';
 import { createPhotoPath } from '../utils/photoPaths';
 import {
   areAllItemsDone,
   canRemoveItem,
   createCompletedRun,
+  createDoneFields,
   createRun,
   createRunItem,
   isItemDone,
   listPhotoPaths,
+  NOT_DONE_FIELDS,
 } from '../utils/runs';
 import { assertValid, validateNotes } from '../utils/validation';
-import { addHistoryKey } from './historyState';
+import { addHistoryKeys } from './historyState';
 import { requireRecord, selectScenario } from './selectors';
 
 function markItemDone(run, itemId, photoUri) {
-  const doneAt = Date.now();
-  return {
-    ...run,
-    utcOffsetMinutes: getUtcOffsetMinutes(doneAt),
-    items: updateById(run.items, itemId, { doneAt, photoUri }),
-  };
+  return { ...run, items: updateById(run.items, itemId, createDoneFields(Date.now(), photoUri)) };
 }
 
 function markItemNotDone(run, itemId) {
-  return { ...run, items: updateById(run.items, itemId, { doneAt: null, photoUri: null }) };
+  return { ...run, items: updateById(run.items, itemId, NOT_DONE_FIELDS) };
 }
 
 function moveRunToHistory(state, scenarioId, historyKey) {
   return {
     activeRuns: omitKey(state.activeRuns, scenarioId),
     leftoverRunScenarioIds: [...state.leftoverRunScenarioIds, scenarioId],
-    ...addHistoryKey(state, historyKey),
+    ...addHistoryKeys(state, [historyKey]),
   };
 }
 

@@ -55,9 +55,9 @@ function findBoundaryIndex(historyKeys, boundary) {
   return lowIndex;
 }
 
-export function insertHistoryKey(historyKeys, key) {
+export function insertHistoryKeys(historyKeys, addedKeys) {
   const updatedKeys = historyKeys.slice();
-  updatedKeys.splice(findBoundaryIndex(historyKeys, key), 0, key);
+  for (const key of addedKeys) updatedKeys.splice(findBoundaryIndex(updatedKeys, key), 0, key);
   return updatedKeys;
 }
 

@@ -2,6 +2,8 @@ import { HOUR_MS } from '../constants/time';
 import { getUtcOffsetMinutes, toLocalDate } from './dates';
 import { createId } from './identifiers';
 
+export const NOT_DONE_FIELDS = { doneAt: null, doneUtcOffsetMinutes: null, photoUri: null };
+
 export function createRunItem(runId, action, sortIndex) {
   return {
     id: createId(),
@@ -11,8 +13,7 @@ export function createRunItem(runId, action, sortIndex) {
     actionIconSnapshot: action.icon,
     requiresPhoto: action.requiresPhoto,
     sortIndex,
-    doneAt: null,
-    photoUri: null,
+    ...NOT_DONE_FIELDS,
   };
 }
 
@@ -27,10 +28,15 @@ export function createRun(scenario, actions, currentTimeMs) {
     status: 'in_progress',
     startedAt: currentTimeMs,
     completedAt: null,
-    utcOffsetMinutes: getUtcOffsetMinutes(currentTimeMs),
+    utcOffsetMinutes: null,
     notes: '',
     items: actions.map((action, sortIndex) => createRunItem(id, action, sortIndex)),
   };
+}
+
+/** Returns the item fields for a check mark made at `doneAt`. */
+export function createDoneFields(doneAt, photoUri) {
+  return { doneAt, doneUtcOffsetMinutes: getUtcOffsetMinutes(doneAt), photoUri };
 }
 
 export function isItemDone(item) {
@@ -75,11 +81,12 @@ export function getCompletionDate(run) {
 /** A run finished more than an hour after its last item is filed at that item's time. */
 export function createCompletedRun(run, currentTimeMs) {
   const lastDoneAt = getLastActivityTime(run);
+  const lastItem = run.items.find((item) => item.doneAt === lastDoneAt);
   const isLate = currentTimeMs - lastDoneAt > HOUR_MS;
   return {
     ...run,
     status: 'completed',
     completedAt: isLate ? lastDoneAt : currentTimeMs,
-    utcOffsetMinutes: isLate ? run.utcOffsetMinutes : getUtcOffsetMinutes(currentTimeMs),
+    utcOffsetMinutes: isLate ? lastItem.doneUtcOffsetMinutes : getUtcOffsetMinutes(currentTimeMs),
   };
 }

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { createDevice } from '../fakes/createDevice';
 import { addBulkHistory } from '../support/bulkHistory';
-import { advanceClock, parseLocalTime } from '../support/clock';
+import { advanceClock, parseLocalTime, setTimeZone } from '../support/clock';
 import { createPhotoAction, launchSession, readUserData } from '../support/session';
 
 const CORRUPT_VALUES = ['{"truncated', '[{"id":5}]', 'null'];
@@ -88,6 +88,21 @@ test.each([
   expect(await session.readHistory()).toMatchObject([
     { completedAt: parseLocalTime(expectedTime) },
   ]);
+});
+
+test('files a late run in the time zone of its last remaining check mark', async () => {
+  setTimeZone('Asia/Singapore');
+  const scenarioId = await session.addScenario('Travel', ['Passport', 'Taxi']);
+  const [, taxi] = (await session.startRun(scenarioId, { doneCount: 1 })).items;
+  advanceClock(20 * HOUR_MS);
+  setTimeZone('America/Los_Angeles');
+  await session.operations.toggleRunItem(scenarioId, taxi.id);
+  await session.operations.toggleRunItem(scenarioId, taxi.id);
+  await session.operations.removeRunItem(scenarioId, taxi.id);
+
+  await session.operations.finishRun(scenarioId);
+
+  expect(await session.readHistory()).toMatchObject([{ utcOffsetMinutes: 8 * 60 }]);
 });
 
 test('refuses to finish a run with an item that is not done', async () => {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../constants/time';
 import { createHistoryKey } from '../../utils/historyKeys';
 import { createPhotoPath } from '../../utils/photoPaths';
-import { createCompletedRun, createRun } from '../../utils/runs';
+import { createCompletedRun, createDoneFields, createRun } from '../../utils/runs';
 
 /**
  * Stores `runCount` completed runs directly, `intervalMs` apart and ending before now, taking the
@@ -20,8 +20,10 @@ export function addBulkHistory(
     const timeMs = endMs - (index + 1) * intervalMs;
     const run = { ...createRun(scenario, actions, timeMs), notes: getNotes(index) };
     for (const item of run.items) {
-      item.doneAt = timeMs;
-      item.photoUri = item.requiresPhoto ? createPhotoPath(run.id, timeMs) : null;
+      Object.assign(
+        item,
+        createDoneFields(timeMs, item.requiresPhoto ? createPhotoPath(run.id, timeMs) : null),
+      );
       if (item.photoUri) photoPaths.push(item.photoUri);
     }
     const completedRun = createCompletedRun(run, timeMs);
