@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
@@ -5,7 +6,7 @@ import { radii } from '../styles/tokens';
 import { RECORD_ICONS } from './recordIcons';
 
 /** A record's icon in its colour. Decorative: the record's name is always beside it. */
-export function IconTile({ icon, color, size = 44, hasBackground = true }) {
+export const IconTile = memo(function IconTile({ icon, color, size = 44, hasBackground = true }) {
   const { getAccent, getTileColor } = useTheme();
   const Icon = RECORD_ICONS[icon];
   const backgroundColor = hasBackground ? getTileColor(color) : undefined;
@@ -14,7 +15,7 @@ export function IconTile({ icon, color, size = 44, hasBackground = true }) {
       <Icon size={Math.round(size / 2)} color={getAccent(color)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -13,13 +13,17 @@ export function useEditorDraft(createInitialDraft, validateDraft) {
   const [hasFailedSave, setHasFailedSave] = useState(false);
   const scrollRef = useRef(null);
   const allowClose = useDiscardGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
+  const updateDraft = useCallback(
+    (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
+    [],
+  );
 
   return {
     draft,
     error: hasFailedSave ? validateDraft(draft) : null,
     scrollRef,
     allowClose,
-    updateDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
+    updateDraft,
     resetDraft: () => setDraft(initialDraft),
     checkDraft() {
       const isValid = validateDraft(draft) === null;

@@ -9,7 +9,7 @@ import { Card } from '../components/layout/Card';
 import { ListRow } from '../components/layout/ListRow';
 import { Screen, ScrollContent } from '../components/layout/Screen';
 import { Section } from '../components/layout/Section';
-import { ColorPicker, IconPicker } from '../components/scenarios/StylePickers';
+import { StylePickers } from '../components/scenarios/StylePickers';
 import { useGetState, useOperations } from '../hooks/useAppContext';
 import { useDeleteAction } from '../hooks/useDeleteAction';
 import { useEditorDraft } from '../hooks/useEditorDraft';
@@ -106,16 +106,7 @@ export function ActionEditorScreen({ navigation, route }) {
             />
           )}
         </Section>
-        <ColorPicker
-          inheritLabel={t('actionEditor.scenarioColor')}
-          value={draft.color}
-          onChange={(color) => updateDraft({ color })}
-        />
-        <IconPicker
-          inheritLabel={t('actionEditor.scenarioIcon')}
-          value={draft.icon}
-          onChange={(icon) => updateDraft({ icon })}
-        />
+        <StylePickers canInherit draft={draft} updateDraft={updateDraft} />
       </ScrollContent>
     </Screen>
   );

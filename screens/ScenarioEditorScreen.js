@@ -8,7 +8,7 @@ import { IconTile } from '../components/IconTile';
 import { Card } from '../components/layout/Card';
 import { ListRow } from '../components/layout/ListRow';
 import { Screen, ScrollContent } from '../components/layout/Screen';
-import { ColorPicker, IconPicker } from '../components/scenarios/StylePickers';
+import { StylePickers } from '../components/scenarios/StylePickers';
 import { DEFAULT_ICON } from '../constants/icons';
 import { DEFAULT_COLOR } from '../constants/palette';
 import { useGetState, useOperations } from '../hooks/useAppContext';
@@ -88,8 +88,7 @@ export function ScenarioEditorScreen({ navigation, route }) {
             />
           </Card>
         )}
-        <ColorPicker value={draft.color} onChange={(color) => updateDraft({ color })} />
-        <IconPicker value={draft.icon} onChange={(icon) => updateDraft({ icon })} />
+        <StylePickers draft={draft} updateDraft={updateDraft} />
       </ScrollContent>
     </Screen>
   );

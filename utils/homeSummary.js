@@ -1,14 +1,22 @@
 import { findById } from './collections';
 import { getKeyDate, getKeyTime } from './historyKeys';
 import { listNextOccurrences } from './reminderOccurrences';
-import { getLastActivityTime } from './runs';
+import { countDoneItems, getLastActivityTime, getStartDate, isItemDone } from './runs';
 
 function listActivities({ scenarios, activeRuns, latestHistoryKeys, today }) {
   return scenarios.flatMap((scenario) => {
     const activities = [];
     const run = activeRuns[scenario.id];
     if (run) {
-      activities.push({ kind: 'inProgress', scenario, run, timeMs: getLastActivityTime(run) });
+      activities.push({
+        kind: 'inProgress',
+        scenario,
+        timeMs: getLastActivityTime(run),
+        startDate: getStartDate(run),
+        doneCount: countDoneItems(run),
+        itemCount: run.items.length,
+        nextTitle: run.items.find((item) => !isItemDone(item))?.actionTitleSnapshot,
+      });
     }
     const historyKey = latestHistoryKeys.get(scenario.id);
     if (historyKey && getKeyDate(historyKey) === today) {

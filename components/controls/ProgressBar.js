@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,7 +9,7 @@ import { durations, radii } from '../../styles/tokens';
 const PAPER_DURATION_MS = 200;
 
 /** `progress` is from 0 to 1. `color` is a record's colour; the default is the primary one. */
-export function ProgressBar({ label, progress, color }) {
+export const ProgressBar = memo(function ProgressBar({ label, progress, color }) {
   const { colors, getAccent } = useTheme();
   const scale = useReducedMotion() ? 0 : durations.progress / PAPER_DURATION_MS;
   return (
@@ -23,7 +24,7 @@ export function ProgressBar({ label, progress, color }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 8, borderRadius: radii.pill },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { useAppState } from '../../hooks/useAppContext';
 import { useLastCompletion } from '../../hooks/useLastCompletion';
@@ -12,7 +13,21 @@ import { Section } from '../layout/Section';
 import { getRunStatusText } from '../runs/runText';
 import { getWarningText } from '../reminders/reminderText';
 
-const NO_PADDING = { padding: 0, overflow: 'hidden' };
+function ActiveRunRow({ scenarioId }) {
+  const locale = useLocale();
+  const { resumeRun } = useRunLauncher();
+  const statusText = useAppState(
+    ({ activeRuns }) => activeRuns[scenarioId] && getRunStatusText(activeRuns[scenarioId], locale),
+  );
+  return (
+    <ListRow
+      icon={PlayIcon}
+      title={locale.t('summary.resume')}
+      subtitle={statusText}
+      onPress={() => resumeRun(scenarioId)}
+    />
+  );
+}
 
 function RemindersRow({ scenarioId }) {
   const navigation = useNavigation();
@@ -44,16 +59,14 @@ function RemindersRow({ scenarioId }) {
 /** Links from Scenario detail to today's entry, the run in progress, reminders and history. */
 export function ScenarioLinks({ scenarioId }) {
   const navigation = useNavigation();
-  const locale = useLocale();
-  const { t } = locale;
-  const { resumeRun } = useRunLauncher();
-  const run = useAppState((state) => state.activeRuns[scenarioId]);
+  const { t } = useLocale();
+  const hasActiveRun = useAppState((state) => scenarioId in state.activeRuns);
   const { historyKey, isToday, longLabel } = useLastCompletion(scenarioId);
 
   return (
     <Section>
       {isToday && (
-        <DarkCard style={NO_PADDING}>
+        <DarkCard style={styles.doneCard}>
           <ListRow
             icon={CircleCheckIcon}
             title={longLabel}
@@ -62,14 +75,7 @@ export function ScenarioLinks({ scenarioId }) {
         </DarkCard>
       )}
       <RowGroup>
-        {run && (
-          <ListRow
-            icon={PlayIcon}
-            title={t('summary.resume')}
-            subtitle={getRunStatusText(run, locale)}
-            onPress={() => resumeRun(scenarioId)}
-          />
-        )}
+        {hasActiveRun && <ActiveRunRow scenarioId={scenarioId} />}
         <RemindersRow scenarioId={scenarioId} />
         {historyKey && (
           <ListRow
@@ -82,3 +88,7 @@ export function ScenarioLinks({ scenarioId }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  doneCard: { padding: 0, overflow: 'hidden' },
+});

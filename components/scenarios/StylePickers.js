@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -45,7 +46,7 @@ function OptionGrid({ title, columnCounts, inheritLabel, value, onChange, childr
   );
 }
 
-export function ColorPicker(props) {
+const ColorPicker = memo(function ColorPicker(props) {
   const styles = useStyles();
   const { colors, getAccent } = useTheme();
   const { t } = useLocale();
@@ -73,9 +74,9 @@ export function ColorPicker(props) {
       ))}
     </OptionGrid>
   );
-}
+});
 
-export function IconPicker(props) {
+const IconPicker = memo(function IconPicker(props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useLocale();
@@ -98,6 +99,30 @@ export function IconPicker(props) {
         );
       })}
     </OptionGrid>
+  );
+});
+
+/**
+ * The colour and icon fields of an editor's `draft`. `updateDraft` must be stable, so that a
+ * keystroke in another field does not render the 54 options again.
+ */
+export function StylePickers({ draft, updateDraft, canInherit }) {
+  const { t } = useLocale();
+  const changeColor = useCallback((color) => updateDraft({ color }), [updateDraft]);
+  const changeIcon = useCallback((icon) => updateDraft({ icon }), [updateDraft]);
+  return (
+    <>
+      <ColorPicker
+        inheritLabel={canInherit && t('actionEditor.scenarioColor')}
+        value={draft.color}
+        onChange={changeColor}
+      />
+      <IconPicker
+        inheritLabel={canInherit && t('actionEditor.scenarioIcon')}
+        value={draft.icon}
+        onChange={changeIcon}
+      />
+    </>
   );
 }
 

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
+import { useAppState } from '../../hooks/useAppContext';
 import { useHasSpaceForIcons } from '../../hooks/useContentWidth';
-import { useHomeSummary } from '../../hooks/useHomeSummary';
 import { useLastCompletion } from '../../hooks/useLastCompletion';
 import { useLocale } from '../../hooks/useLocale';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
 import { useScenarioRecords } from '../../hooks/useScenario';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/tokens';
-import { countDoneItems, getStartDate, isItemDone } from '../../utils/runs';
+import { getHomeSummary } from '../../utils/homeSummary';
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
 import { DecorativeTile } from '../DecorativeTile';
@@ -37,12 +38,10 @@ function SummaryLayout({ overline, name, detail, graphic, buttonLabel, onPress }
   );
 }
 
-function InProgressSummary({ scenario, run }) {
+function InProgressSummary({ scenario, startDate, doneCount, itemCount, nextTitle }) {
   const { t, formatter, today } = useLocale();
   const { resumeRun } = useRunLauncher();
-  const progress = { done: countDoneItems(run), total: run.items.length };
-  const nextItem = run.items.find((item) => !isItemDone(item));
-  const startDate = getStartDate(run);
+  const progress = { done: doneCount, total: itemCount };
   return (
     <SummaryLayout
       overline={
@@ -51,9 +50,7 @@ function InProgressSummary({ scenario, run }) {
           : t('run.started', { when: formatter.formatDay(startDate) })
       }
       name={scenario.name}
-      detail={
-        nextItem ? t('summary.next', { title: nextItem.actionTitleSnapshot }) : t('summary.allDone')
-      }
+      detail={nextTitle ? t('summary.next', { title: nextTitle }) : t('summary.allDone')}
       graphic={
         <ProgressRing
           label={t('run.progress', progress)}
@@ -119,7 +116,7 @@ const SUMMARY_COMPONENTS = {
 };
 
 export function SummaryCard() {
-  const summary = useHomeSummary();
+  const summary = useAppState(useShallow(getHomeSummary));
   if (!summary) return null;
   const Summary = SUMMARY_COMPONENTS[summary.kind];
   return <Summary {...summary} />;

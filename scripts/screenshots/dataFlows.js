@@ -24,6 +24,26 @@ exports.dataFlows = {
     await capture('toast-deleted-all');
   },
 
+  async retentionAfterGap({ app, page, t, capture, openSample, pressKey, pressRow }) {
+    await openSample('data=sample&notifications=denied');
+    await pressKey('settings.title', 'tab');
+    await pressRow(t('retention.title'));
+    await app.press(t('retention.periods.30'), 'radio');
+    await page.getByRole('radio', { name: t('retention.periods.30'), checked: true }).waitFor();
+    await page.clock.setSystemTime('2028-03-01T12:00');
+    await openSample('notifications=denied');
+    await capture('dialog-retention-gap');
+  },
+
+  async renderError({ page, t, capture, openSample, pressKey, pressRow }) {
+    await openSample('data=sample');
+    await pressKey('settings.title', 'tab');
+    // The next screen formats a size with this method.
+    await page.evaluate('Number.prototype.toLocaleString = null');
+    await pressRow(t('retention.title'));
+    await capture('recovery-render-error');
+  },
+
   async backup({ app, t, capture, openSample, pressKey }) {
     await openSample('data=sample');
     await pressKey('settings.title', 'tab');

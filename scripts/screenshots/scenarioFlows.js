@@ -61,6 +61,25 @@ exports.scenarioFlows = {
     await capture('action-editor-error');
   },
 
+  async gestures({ app, page, capture, openSample, pressRow }) {
+    await openSample('data=sample');
+    await pressRow('Bedtime,');
+    for (const [stateName, holdMs, offsetX, offsetY] of [
+      ['action-swiping', 0, -70, 0],
+      ['action-dragging', 600, 0, -45],
+    ]) {
+      const row = app.getControl('Lights off');
+      await row.hover();
+      const { x, y, width, height } = await row.boundingBox();
+      await page.mouse.down();
+      await page.waitForTimeout(holdMs);
+      await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 10 });
+      await capture(stateName, { isPointerDown: true });
+      await page.mouse.up();
+      await page.waitForTimeout(1000);
+    }
+  },
+
   async actionList({ app, t, capture, openSample, pressKey, pressRow }) {
     await openSample('data=sample');
     await pressRow('Bedtime,');

@@ -52,8 +52,8 @@ for (const { size, language, colorScheme, textScale } of VARIANTS) {
       test(flowName, async ({ app, page }) => {
         const t = await createTranslator(language);
 
-        async function capture(stateName) {
-          await page.mouse.move(0, 0);
+        async function capture(stateName, { isPointerDown = false } = {}) {
+          if (!isPointerDown) await page.mouse.move(0, 0);
           await page.waitForTimeout(ANIMATION_MS);
           const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`);
           await page.screenshot({ path: filePath });
