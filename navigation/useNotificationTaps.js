@@ -22,7 +22,7 @@ export function useNotificationTaps(navigationRef) {
     navigationRef.dispatch(StackActions.push('ScenarioDetail', { scenarioId }));
   }
 
-  async function snooze(scenarioId) {
+  async function snoozeWithToast(scenarioId) {
     const fireAt = await snoozeScenario(scenarioId);
     showToast(t('notification.snoozed', { when: formatter.formatAtTime(fireAt) }));
   }
@@ -33,7 +33,7 @@ export function useNotificationTaps(navigationRef) {
       navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Scenarios' }));
       showToast(t('notification.scenarioMissing'));
     } else if (isSnooze) {
-      snooze(scenarioId).catch(showError);
+      snoozeWithToast(scenarioId).catch(showError);
     } else {
       openScenario(scenarioId);
     }

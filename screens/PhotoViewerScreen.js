@@ -14,7 +14,7 @@ import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useGetPhotoUri } from '../hooks/usePhoto';
 import { spacing } from '../styles/tokens';
 import { getRecordId } from '../utils/collections';
-import { capitalize } from '../utils/formatter';
+import { capitalizeText } from '../utils/formatter';
 import { listPhotoItems } from '../utils/runs';
 
 function PhotoPager({ run, photos, initialIndex }) {
@@ -67,7 +67,7 @@ function PhotoPager({ run, photos, initialIndex }) {
             {title}
           </AppText>
           <AppText variant="caption" tone="textSecondary" isCentered>
-            {capitalize(formatter.formatDayAndTime(doneAt, utcOffsetMinutes))}
+            {capitalizeText(formatter.formatDayAndTime(doneAt, utcOffsetMinutes))}
           </AppText>
         </View>
         {hasSeveralPhotos && (

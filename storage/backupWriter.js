@@ -8,7 +8,7 @@ import {
 } from './backupFormat';
 import { createZipWriter } from './zipWriter';
 
-/** Writes one backup to `file`. It is a valid ZIP file only after `finish` resolves. */
+/** Writes one backup to `file`. It is a valid ZIP file only after `finishBackup` resolves. */
 export function createBackupWriter(file) {
   const zipWriter = createZipWriter(file);
   let runFileCount = 0;
@@ -26,7 +26,7 @@ export function createBackupWriter(file) {
     return zipWriter.addEntry(getPhotoFileName(filePath), bytes);
   }
 
-  async function finish({ settings, scenarios, actions, reminders }) {
+  async function finishBackup({ settings, scenarios, actions, reminders }) {
     await addJson(COLLECTIONS_NAME, {
       preferences: { language: settings.language, appearance: settings.appearance },
       scenarios,
@@ -43,5 +43,5 @@ export function createBackupWriter(file) {
     await zipWriter.writeCentralDirectory();
   }
 
-  return { addPhotoFile, addRuns, finish };
+  return { addPhotoFile, addRuns, finishBackup };
 }

@@ -32,7 +32,7 @@ export function createZipWriter(file) {
   const centralHeaders = [];
   let offset = 0;
 
-  async function write(bytes) {
+  async function writeBytes(bytes) {
     offset += bytes.length;
     if (offset >= MAX_UINT32) throw new AppError('backupTooLarge');
     await file.write(bytes);
@@ -65,16 +65,16 @@ export function createZipWriter(file) {
         ...nameBytes,
       ]),
     );
-    await write(
+    await writeBytes(
       Uint8Array.from([...encodeUint32(LOCAL_HEADER.signature), ...sharedFields, ...nameBytes]),
     );
-    await write(content);
+    await writeBytes(content);
   }
 
   async function writeCentralDirectory() {
     const directoryOffset = offset;
-    for (const header of centralHeaders) await write(header);
-    await write(
+    for (const header of centralHeaders) await writeBytes(header);
+    await writeBytes(
       Uint8Array.from([
         ...encodeUint32(END_RECORD.signature),
         ...encodeUint16(0), // disk number

@@ -82,7 +82,7 @@ export function createBackupOperations({ services, getState, enqueueOperation })
       unreadableCount += historyKeys.length - runs.length;
       await writeRuns(runs);
     }
-    await writer.finish(state);
+    await writer.finishBackup(state);
     return unreadableCount;
   }
 

@@ -49,7 +49,7 @@ export function createNotificationOperations(context) {
     });
   }
 
-  async function reconcile() {
+  async function runReconciliation() {
     const state = getState();
     // Without loaded reminders, every scheduled request would look unplanned and be cancelled.
     if (state.status !== 'ready') return;
@@ -69,7 +69,7 @@ export function createNotificationOperations(context) {
   function reconcileNotifications() {
     queuedReconciliation ??= enqueueNotifierTask(() => {
       queuedReconciliation = null;
-      return reconcile();
+      return runReconciliation();
     });
     return queuedReconciliation;
   }

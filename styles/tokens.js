@@ -19,7 +19,7 @@ const neutral = {
   1000: '#000000',
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, page: 40 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32 };
 
 export const radii = { thumbnail: 8, control: 12, card: 16, pill: 999 };
 

@@ -1,6 +1,6 @@
 import { getKeyRunId } from './historyKeys';
 
-export const MAX_PART_SIZE = 2_000_000_000;
+const MAX_PART_SIZE = 2_000_000_000;
 // A photo is two ZIP entries, and a ZIP file without extensions holds 65,534.
 const MAX_PART_PHOTO_COUNT = 25_000;
 const ZIP_OVERHEAD_PER_PHOTO = 400;

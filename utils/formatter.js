@@ -11,7 +11,7 @@ const BYTE_UNITS = [
   { unit: 'kB', byteCount: 1e3 },
 ];
 
-export function capitalize(text) {
+export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -62,7 +62,7 @@ export function createFormatter({ t, language, uses24HourClock, today }) {
   function formatDayHeading(localDate) {
     return [getRelativeDay(localDate), formatLongDate(localDate)]
       .filter(Boolean)
-      .map(capitalize)
+      .map(capitalizeText)
       .join(' · ');
   }
 
@@ -104,7 +104,7 @@ export function createFormatter({ t, language, uses24HourClock, today }) {
   }
 
   function formatMonth(month) {
-    return capitalize(formatDate(`${month}-01`, t('dates.month')));
+    return capitalizeText(formatDate(`${month}-01`, t('dates.month')));
   }
 
   function formatWeekday(weekday, pattern = 'dddd') {
@@ -126,7 +126,7 @@ export function createFormatter({ t, language, uses24HourClock, today }) {
     const names = listWeekdays(firstWeekday)
       .filter((weekday) => weekdays.includes(weekday))
       .map((weekday) => formatWeekday(weekday, pattern));
-    return capitalize(names.join(', '));
+    return capitalizeText(names.join(', '));
   }
 
   function formatByteCount(totalByteCount) {

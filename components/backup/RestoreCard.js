@@ -49,7 +49,7 @@ export function RestoreCard({ tasks: { task, failure, runTask, cancelTask } }) {
     else closeFile();
   }
 
-  async function restore() {
+  async function restoreFile() {
     const isFirstReminder = getState().reminders.length === 0;
     const newOutcome = await runTask('restore', async (options) => {
       await restoreBackup(plan, options);
@@ -87,7 +87,7 @@ export function RestoreCard({ tasks: { task, failure, runTask, cancelTask } }) {
         <ButtonRow
           buttons={[
             cancelButton,
-            { label: t('restore.confirm'), isDisabled: !hasAdditions, onPress: restore },
+            { label: t('restore.confirm'), isDisabled: !hasAdditions, onPress: restoreFile },
           ]}
         />
       </>

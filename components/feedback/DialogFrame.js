@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -8,8 +8,11 @@ import { durations, radii, spacing } from '../../styles/tokens';
 
 const ENTERING = FadeIn.duration(durations.fade);
 
-/** The backdrop and the card of a dialog. Paper's Dialog cannot translate its backdrop's label. */
-export function DialogFrame({ onClose, layoutStyle, cardStyle, children }) {
+/**
+ * The backdrop and the card of a dialog. `children` scroll, and `footer` stays visible.
+ * Paper's Dialog cannot translate its backdrop's label.
+ */
+export function DialogFrame({ onClose, layoutStyle, cardStyle, footer, children }) {
   const styles = useStyles();
   const { t } = useLocale();
   return (
@@ -21,9 +24,12 @@ export function DialogFrame({ onClose, layoutStyle, cardStyle, children }) {
         contentContainerStyle={[styles.card, cardStyle]}
         onDismiss={() => onClose()}
       >
-        <ScrollView role="dialog" style={styles.content}>
-          {children}
-        </ScrollView>
+        <View role="dialog" style={styles.dialog}>
+          <ScrollView persistentScrollbar style={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
       </Modal>
     </Animated.View>
   );
@@ -41,6 +47,8 @@ const useStyles = createStyleHook((colors) =>
       borderRadius: radii.card,
       backgroundColor: colors.surface,
     },
+    dialog: { flexShrink: 1 },
+    footer: { padding: spacing.xl, paddingTop: spacing.md },
     content: { flexGrow: 0, borderRadius: radii.card },
   }),
 );

@@ -12,27 +12,23 @@ export function MessageDialog({ title, message, buttons, onClose }) {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
+  const buttonProps = buttons.map(({ value, ...button }) => ({
+    ...button,
+    onPress: () => onClose(value),
+  }));
+
   return (
-    <DialogFrame onClose={onClose}>
+    <DialogFrame footer={<ButtonRow buttons={buttonProps} />} onClose={onClose}>
       <View style={styles.content}>
         <AppText role="heading" variant="header">
           {title}
         </AppText>
-        <AppText tone="textSecondary" style={styles.message}>
-          {message}
-        </AppText>
-        <ButtonRow
-          buttons={buttons.map(({ value, ...button }) => ({
-            ...button,
-            onPress: () => onClose(value),
-          }))}
-        />
+        <AppText tone="textSecondary">{message}</AppText>
       </View>
     </DialogFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.xl },
-  message: { marginTop: spacing.sm, marginBottom: spacing.xl },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
 });

@@ -39,7 +39,12 @@ export function CalendarDialog({ historyKeys, initialDate, onClose }) {
   const latestMonths = listLatestMonths(historyKeys);
 
   return (
-    <DialogFrame layoutStyle={styles.layout} cardStyle={styles.card} onClose={onClose}>
+    <DialogFrame
+      layoutStyle={styles.layout}
+      cardStyle={styles.card}
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={() => onClose()} />}
+      onClose={onClose}
+    >
       <View style={styles.header}>
         <IconButton
           icon={ChevronLeftIcon}
@@ -80,12 +85,6 @@ export function CalendarDialog({ historyKeys, initialDate, onClose }) {
         keysByDate={groupBy(listKeysInPeriod(historyKeys, month), getKeyDate)}
         onSelect={onClose}
       />
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        style={styles.button}
-        onPress={() => onClose()}
-      />
     </DialogFrame>
   );
 }
@@ -96,5 +95,4 @@ const styles = StyleSheet.create({
   card: { maxWidth: 348 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   title: { flex: 1 },
-  button: { margin: spacing.lg, marginTop: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../styles/tokens';
 import { toLocalDate, toTimeMs, toTimeOfDay } from '../../utils/dates';
-import { capitalize } from '../../utils/formatter';
+import { capitalizeText } from '../../utils/formatter';
 import { AppText } from '../AppText';
 import { Touchable } from '../controls/Touchable';
 import { CalendarDaysIcon, ClockIcon } from '../icons';
@@ -82,7 +82,7 @@ export function DateField({ label, localDate, onChange }) {
     <PickerField
       mode="date"
       label={label}
-      text={capitalize(formatter.formatLongDate(localDate))}
+      text={capitalizeText(formatter.formatLongDate(localDate))}
       textVariant="cardTitle"
       icon={CalendarDaysIcon}
       valueMs={toTimeMs(localDate, DATE_PICKER_TIME)}

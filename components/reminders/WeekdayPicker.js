@@ -7,7 +7,7 @@ import { createStyleHook } from '../../hooks/useTheme';
 import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../styles/tokens';
 import { toggleMembership } from '../../utils/collections';
 import { listWeekdays } from '../../utils/dates';
-import { capitalize, findWeekdayPreset } from '../../utils/formatter';
+import { capitalizeText, findWeekdayPreset } from '../../utils/formatter';
 import { AppText } from '../AppText';
 import { OptionChip } from '../controls/Chip';
 import { Touchable } from '../controls/Touchable';
@@ -41,7 +41,7 @@ export function WeekdayPicker({ weekdays, onChange }) {
             <Touchable
               key={weekday}
               role="checkbox"
-              label={capitalize(formatter.formatWeekday(weekday))}
+              label={capitalizeText(formatter.formatWeekday(weekday))}
               aria-checked={isSelected}
               style={[styles.cell, { width: cellWidth }]}
               onPress={() => onChange(toggleMembership(weekdays, weekday).sort())}

@@ -35,7 +35,7 @@ export function createNotifier(fault) {
   }
   setInterval(deliverDueRequests, POLL_INTERVAL_MS);
 
-  async function dismiss(id) {
+  async function dismissNotification(id) {
     setState(({ delivered }) => ({ delivered: removeById(delivered, id) }));
   }
 
@@ -55,7 +55,7 @@ export function createNotifier(fault) {
     cancelAll: async () => setState({ scheduled: [] }),
     getScheduled: async () => getState().scheduled,
     getDelivered: async () => getState().delivered,
-    dismiss,
+    dismiss: dismissNotification,
     dismissAll: async () => setState({ delivered: [] }),
     getPermission: async () => ({ isGranted: fault !== 'denied', canRequest: false }),
     async requestPermission() {},
@@ -70,7 +70,7 @@ export function createNotifier(fault) {
     // For NotificationBanners.
     store,
     tapNotification({ id, scenarioId }, isSnooze) {
-      dismiss(id);
+      dismissNotification(id);
       tapHandler?.({ scenarioId, isSnooze });
     },
   };

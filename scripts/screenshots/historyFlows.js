@@ -1,55 +1,55 @@
 exports.historyFlows = {
-  async history({ app, page, t, capture, openSample, pressKey, pressRow }) {
+  async history({ app, page, t, captureState, openSample, pressKey, pressRow }) {
     await openSample('data=sample');
     await pressKey('history.title', 'tab');
-    await capture('history');
+    await captureState('history');
     await pressRow(`Leaving home, ${t('dates.yesterday')}`);
-    await capture('entry-earlier');
+    await captureState('entry-earlier');
     await app.press(t('photo.open', { title: 'Stove off' }));
-    await capture('photo-viewer');
+    await captureState('photo-viewer');
     await pressKey('common.close');
     await pressKey('entry.delete');
-    await capture('dialog-delete-entry');
+    await captureState('dialog-delete-entry');
     await pressKey('common.cancel');
     await pressKey('common.back');
     await pressKey('calendar.open');
     await app.press('2026', 'radio');
-    await capture('calendar');
+    await captureState('calendar');
     await page
       .getByRole('dialog')
       .getByRole('button', { name: /2026, / })
       .first()
       .click();
-    await capture('history-jumped');
+    await captureState('history-jumped');
     await pressRow('Bedtime,');
-    await capture('entry-photo-removed');
+    await captureState('entry-photo-removed');
     await pressKey('common.back');
     await pressKey('history.search');
     await app.fill(t('history.search'), 'cafe');
-    await capture('history-search');
+    await captureState('history-search');
     await app.fill(t('history.search'), 'zebra');
-    await capture('history-search-empty');
+    await captureState('history-search-empty');
   },
 
-  async slowHistory({ app, t, capture, openSample, pressKey }) {
+  async slowHistory({ app, t, captureState, openSample, pressKey }) {
     await openSample('data=sample&storage=slow');
     await pressKey('history.title', 'tab');
-    await capture('history-loading');
+    await captureState('history-loading');
     await pressKey('history.search');
     await app.fill(t('history.search'), 'milk');
-    await capture('history-searching');
+    await captureState('history-searching');
   },
 
-  async unreadableData({ app, t, capture, openSample, pressKey }) {
+  async unreadableData({ app, t, captureState, openSample, pressKey }) {
     await openSample('data=corruptRuns');
     await pressKey('history.title', 'tab');
-    await capture('history-unreadable');
+    await captureState('history-unreadable');
     await pressKey('scenarios.tab', 'tab');
     await app.press(t('scenarios.startNamed', { name: 'Leaving home' }));
-    await capture('dialog-unreadable-run');
+    await captureState('dialog-unreadable-run');
     await openSample('data=corruptCollection');
-    await capture('recovery');
+    await captureState('recovery');
     await pressKey('recovery.continueWithout');
-    await capture('dialog-recovery');
+    await captureState('dialog-recovery');
   },
 };

@@ -1,67 +1,67 @@
 exports.scenarioFlows = {
-  async firstLaunch({ app, t, capture, openSample, pressKey, pressRow }) {
+  async firstLaunch({ app, t, captureState, openSample, pressKey, pressRow }) {
     await openSample('data=empty');
-    await capture('welcome');
+    await captureState('welcome');
     await pressKey('welcome.start');
-    await capture('scenarios-empty');
+    await captureState('scenarios-empty');
     await pressKey('history.title', 'tab');
-    await capture('history-empty');
+    await captureState('history-empty');
     await pressKey('scenarios.tab', 'tab');
     await pressKey('scenarios.create');
-    await capture('scenario-editor-new');
+    await captureState('scenario-editor-new');
     await pressKey('common.save');
-    await capture('scenario-editor-error');
+    await captureState('scenario-editor-error');
     await app.fill(t('scenarioEditor.name'), t('templates.bedtime.name'));
     await pressKey('common.back');
-    await capture('dialog-discard');
+    await captureState('dialog-discard');
     await pressKey('discard.keepEditing');
     await pressKey('common.save');
-    await capture('scenario-detail-empty');
+    await captureState('scenario-detail-empty');
     await pressRow(t('reminders.title'));
-    await capture('reminders-empty');
+    await captureState('reminders-empty');
   },
 
-  async templates({ t, capture, openSample, pressKey, pressRow }) {
+  async templates({ t, captureState, openSample, pressKey, pressRow }) {
     await openSample('data=empty');
     await pressKey('welcome.start');
     await pressKey('scenarios.create');
     await pressKey('scenarios.orTemplate');
-    await capture('templates');
+    await captureState('templates');
     await pressRow(t('templates.leavingHome.name'));
-    await capture('template-preview');
+    await captureState('template-preview');
     await pressKey('templatePreview.use');
     await pressKey('common.back');
-    await capture('scenarios-ready');
+    await captureState('scenarios-ready');
   },
 
-  async scenarioDetail({ app, t, capture, openSample, pressKey, pressRow }) {
+  async scenarioDetail({ app, t, captureState, openSample, pressKey, pressRow }) {
     await openSample('data=sample');
-    await capture('scenarios');
+    await captureState('scenarios');
     await pressRow('Leaving home,');
-    await capture('scenario-detail');
+    await captureState('scenario-detail');
     await pressKey('common.more');
-    await capture('scenario-menu');
+    await captureState('scenario-menu');
     await pressKey('chooseActions.title');
     await app.press('Iron unplugged', 'checkbox');
-    await capture('choose-actions');
+    await captureState('choose-actions');
     await pressKey('common.back');
     await pressKey('common.edit');
-    await capture('scenario-editor');
+    await captureState('scenario-editor');
     await pressKey('scenarioEditor.delete');
-    await capture('dialog-delete-scenario');
+    await captureState('dialog-delete-scenario');
     await pressKey('common.cancel');
     await pressKey('common.back');
     await pressRow('Stove off');
-    await capture('action-editor');
+    await captureState('action-editor');
     await pressKey('actionEditor.delete');
-    await capture('toast-undo');
+    await captureState('toast-undo');
     await pressKey('scenarioDetail.addAction');
     await app.fill(t('actionEditor.title'), 'x'.repeat(81));
     await pressKey('common.save');
-    await capture('action-editor-error');
+    await captureState('action-editor-error');
   },
 
-  async gestures({ app, page, capture, openSample, pressRow }) {
+  async gestures({ app, page, captureState, openSample, pressRow }) {
     await openSample('data=sample');
     await pressRow('Bedtime,');
     for (const [stateName, holdMs, offsetX, offsetY] of [
@@ -74,38 +74,38 @@ exports.scenarioFlows = {
       await page.mouse.down();
       await page.waitForTimeout(holdMs);
       await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 10 });
-      await capture(stateName, { isPointerDown: true });
+      await captureState(stateName, { isPointerDown: true });
       await page.mouse.up();
       await page.waitForTimeout(1000);
     }
   },
 
-  async actionList({ app, t, capture, openSample, pressKey, pressRow }) {
+  async actionList({ app, t, captureState, openSample, pressKey, pressRow }) {
     await openSample('data=sample');
     await pressRow('Bedtime,');
     await pressKey('actionList.title');
-    await capture('action-list-empty');
+    await captureState('action-list-empty');
     await app.fill(
       t('actionList.label'),
       `- [x] Passport\n2) Charger\n• ${'very long '.repeat(9)}`,
     );
     await app.press('Charger', 'checkbox');
-    await capture('action-list');
+    await captureState('action-list');
   },
 
-  async longContent({ t, capture, openSample, pressKey, pressRow }) {
+  async longContent({ t, captureState, openSample, pressKey, pressRow }) {
     await openSample('data=long');
-    await capture('long-scenarios');
+    await captureState('long-scenarios');
     await pressRow('Cerrar la casa');
-    await capture('long-scenario-detail');
+    await captureState('long-scenario-detail');
     await pressRow(t('summary.resume'));
-    await capture('long-run');
+    await captureState('long-run');
     await pressKey('common.back');
     await pressRow(t('history.title'));
-    await capture('long-history');
+    await captureState('long-history');
     await pressRow(
       `Cerrar la casa de los abuelos antes de las vacaciones largas, ${t('dates.yesterday')}`,
     );
-    await capture('long-entry');
+    await captureState('long-entry');
   },
 };

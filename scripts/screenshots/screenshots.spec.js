@@ -52,7 +52,7 @@ for (const { size, language, colorScheme, textScale } of VARIANTS) {
       test(flowName, async ({ app, page }) => {
         const t = await createTranslator(language);
 
-        async function capture(stateName, { isPointerDown = false } = {}) {
+        async function captureState(stateName, { isPointerDown = false } = {}) {
           if (!isPointerDown) await page.mouse.move(0, 0);
           await page.waitForTimeout(ANIMATION_MS);
           const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`);
@@ -72,7 +72,7 @@ for (const { size, language, colorScheme, textScale } of VARIANTS) {
         }
 
         const pressKey = (key, role) => app.press(t(key), role);
-        await runFlow({ app, page, t, capture, openSample, pressKey, pressRow });
+        await runFlow({ app, page, t, captureState, openSample, pressKey, pressRow });
       });
     }
   });

@@ -77,18 +77,18 @@ test(
       async (steps) => {
         setTimeZone(DEFAULT_TIME_ZONE);
         setClock(START_TIME);
-        const world = { session: await launchSession(), model: { scenarios: [], history: {} } };
+        const context = { session: await launchSession(), model: { scenarios: [], history: {} } };
 
         for (const { command, ...step } of steps) {
-          const isSkipped = (await MODEL_COMMANDS[command].execute(world, step)) === false;
+          const isSkipped = (await MODEL_COMMANDS[command].execute(context, step)) === false;
           if (isSkipped) continue;
           executedCount += 1;
           await waitForBackgroundWork();
-          const actualData = await describeSession(world.session);
-          expect(actualData).toEqual(world.model);
+          const actualData = await describeSession(context.session);
+          expect(actualData).toEqual(context.model);
           expectNewestFirst(actualData);
         }
-        await expectConsistentDevice(await world.session.restart());
+        await expectConsistentDevice(await context.session.restart());
       },
     );
 

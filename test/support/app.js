@@ -42,7 +42,7 @@ export async function launchApp(device) {
   await settleApp();
 }
 
-export function killApp(device) {
+function killApp(device) {
   device.killProcess();
   screen.unmount();
   AppState.addEventListener.mockClear();

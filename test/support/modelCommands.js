@@ -24,7 +24,7 @@ function moveToFront(items, choice) {
 const doneDates = new WeakMap();
 
 /** A command on one of the scenarios for which `isEligible` holds. */
-function onScenario(weight, isEligible, execute) {
+function createScenarioCommand(weight, isEligible, execute) {
   return {
     weight,
     execute({ session, model }, { choices: [scenarioChoice, choice, otherChoice], text }) {
@@ -69,40 +69,48 @@ export const MODEL_COMMANDS = {
       model.scenarios.push({ id, name: text, actions, reminders: [], run: null });
     },
   },
-  renameScenario: onScenario(1, isAny, async ({ operations, scenario, text }) => {
+  renameScenario: createScenarioCommand(1, isAny, async ({ operations, scenario, text }) => {
     await operations.updateScenario(scenario.id, { name: text, color: '#0F766E', icon: 'door' });
     scenario.name = text;
   }),
-  reorderScenarios: onScenario(1, isAny, async ({ operations, model, choice }) => {
+  reorderScenarios: createScenarioCommand(1, isAny, async ({ operations, model, choice }) => {
     moveToFront(model.scenarios, choice);
     await operations.reorderScenarios(model.scenarios.map(({ id }) => id));
   }),
-  duplicateScenario: onScenario(1, isAny, async ({ operations, model, scenario, text }) => {
-    const id = await operations.duplicateScenario(scenario.id, text);
-    model.scenarios.push({
-      id,
-      name: text,
-      actions: [...scenario.actions],
-      reminders: [],
-      run: null,
-    });
-  }),
-  deleteScenario: onScenario(2, isAny, async ({ operations, model, scenario }) => {
+  duplicateScenario: createScenarioCommand(
+    1,
+    isAny,
+    async ({ operations, model, scenario, text }) => {
+      const id = await operations.duplicateScenario(scenario.id, text);
+      model.scenarios.push({
+        id,
+        name: text,
+        actions: [...scenario.actions],
+        reminders: [],
+        run: null,
+      });
+    },
+  ),
+  deleteScenario: createScenarioCommand(2, isAny, async ({ operations, model, scenario }) => {
     await operations.deleteScenario(scenario.id);
     model.scenarios.splice(model.scenarios.indexOf(scenario), 1);
   }),
-  addAction: onScenario(2, isAny, async ({ operations, scenario, text, choice }) => {
+  addAction: createScenarioCommand(2, isAny, async ({ operations, scenario, text, choice }) => {
     const action = { title: text, requiresPhoto: choice % 2 === 0 };
     await operations.addActions(scenario.id, [action]);
     scenario.actions.push(action);
   }),
-  reorderActions: onScenario(2, hasActions, async ({ session, operations, scenario, choice }) => {
-    const ids = session.listActions(scenario.id).map(({ id }) => id);
-    moveToFront(ids, choice);
-    await operations.reorderActions(scenario.id, ids);
-    moveToFront(scenario.actions, choice);
-  }),
-  deleteAction: onScenario(
+  reorderActions: createScenarioCommand(
+    2,
+    hasActions,
+    async ({ session, operations, scenario, choice }) => {
+      const ids = session.listActions(scenario.id).map(({ id }) => id);
+      moveToFront(ids, choice);
+      await operations.reorderActions(scenario.id, ids);
+      moveToFront(scenario.actions, choice);
+    },
+  ),
+  deleteAction: createScenarioCommand(
     2,
     hasActions,
     async ({ session, operations, scenario, choice, otherChoice }) => {
@@ -113,29 +121,29 @@ export const MODEL_COMMANDS = {
       else scenario.actions.splice(index, 1);
     },
   ),
-  startRun: onScenario(8, hasActions, async ({ operations, scenario, choice }) => {
+  startRun: createScenarioCommand(8, hasActions, async ({ operations, scenario, choice }) => {
     const shouldDiscardExisting = choice % 4 === 0;
     await operations.startRun(scenario.id, { shouldDiscardExisting });
     if (scenario.run && !shouldDiscardExisting) return;
     scenario.run = { name: scenario.name, notes: '', items: scenario.actions.map(createItem) };
   }),
-  toggleItem: onScenario(8, hasRun, ({ session, scenario, choice, otherChoice }) =>
+  toggleItem: createScenarioCommand(8, hasRun, ({ session, scenario, choice, otherChoice }) =>
     toggleItem(session, scenario, choice % scenario.run.items.length, otherChoice % 256),
   ),
-  checkRemainingItems: onScenario(5, hasRun, async ({ session, scenario, choice }) => {
+  checkRemainingItems: createScenarioCommand(5, hasRun, async ({ session, scenario, choice }) => {
     for (const [index, { doneAt }] of scenario.run.items.entries()) {
       if (doneAt === null) await toggleItem(session, scenario, index, choice % 256);
     }
   }),
-  addRunItem: onScenario(1, hasRun, async ({ operations, scenario, text }) => {
+  addRunItem: createScenarioCommand(1, hasRun, async ({ operations, scenario, text }) => {
     await operations.addRunItem(scenario.id, text);
     scenario.run.items.push(createItem({ title: text, requiresPhoto: false }));
   }),
-  saveNotes: onScenario(2, hasRun, async ({ session, operations, scenario, text }) => {
+  saveNotes: createScenarioCommand(2, hasRun, async ({ session, operations, scenario, text }) => {
     await operations.saveNotes(scenario.id, getStoredRun(session, scenario).id, text);
     scenario.run.notes = text;
   }),
-  finishRun: onScenario(
+  finishRun: createScenarioCommand(
     6,
     ({ run }) => run?.items.every(({ doneAt }) => doneAt !== null),
     async ({ operations, model, scenario }) => {
@@ -150,7 +158,7 @@ export const MODEL_COMMANDS = {
       scenario.run = null;
     },
   ),
-  abandonRun: onScenario(1, hasRun, async ({ operations, scenario }) => {
+  abandonRun: createScenarioCommand(1, hasRun, async ({ operations, scenario }) => {
     await operations.abandonRun(scenario.id);
     scenario.run = null;
   }),
@@ -163,7 +171,7 @@ export const MODEL_COMMANDS = {
       return delete model.history[historyKey];
     },
   },
-  addReminder: onScenario(
+  addReminder: createScenarioCommand(
     2,
     ({ reminders }) => reminders.length < 10,
     async ({ session, scenario, choice, otherChoice }) => {
@@ -175,7 +183,7 @@ export const MODEL_COMMANDS = {
       scenario.reminders.push({ id, enabled: true });
     },
   ),
-  toggleReminder: onScenario(
+  toggleReminder: createScenarioCommand(
     1,
     ({ reminders }) => reminders.length > 0,
     async ({ operations, scenario, choice }) => {
@@ -194,9 +202,9 @@ export const MODEL_COMMANDS = {
   },
   restart: {
     weight: 4,
-    async execute(world) {
-      world.session = await world.session.restart();
-      await expectConsistentDevice(world.session);
+    async execute(context) {
+      context.session = await context.session.restart();
+      await expectConsistentDevice(context.session);
     },
   },
   backUpDeleteAndRestore: {
