@@ -8,10 +8,11 @@ const INVISIBLE_CHARACTERS =
 const LINE_WITHOUT_TITLE = /^(?:[-–—*_=+>#|:`~\s]*|```\w*)$/;
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ÿ¿¡';
 
+// Adjacent repetitions are bounded, because a pasted line can have 100,000 characters.
 // Markers that are never part of a title. They can be stacked, as in "> - [x] Passport".
 const MARKERS = [
   // Chat prefix: "[10/01/2027, 08:12] Name: ".
-  /^\[[\d/.,:\s-]{8,}(?:[ap]\.?\s?m\.?)?[\d/.,\s]*\]\s[^:]{1,40}:\s/i,
+  /^\[[\d/.,:\s-]{8,24}(?:[ap]\.?\s?m\.?)?[\d/.,\s]{0,14}\]\s[^:]{1,40}:\s/i,
   // Bullet and checkbox glyphs, including Word's private-use bullets.
   /^(?:[•◦▪▫‣⁃∙·●○■□◆◇►▶▸➢➤→❏❑☐☑☒✅✓✔⬜◻◽\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|🔲|🔹|🔸)\uFE0F?/,
   /^\[\s?[xX✓✔]?\s?\](?!\()/,
@@ -19,7 +20,7 @@ const MARKERS = [
   // A bullet without a space, unless it is a sign ("-5 °C") or emphasis ("*ripe* pears").
   new RegExp(`^(?:[-–—](?=[${LETTER}])|\\*(?=[${LETTER}][^*]*$))`),
   // A quotation, unless it is a comparison ("> 5 kg").
-  /^>(?!\s*=?\s*\d+(?:[.,]\d+)?(?:\s|[^\d.)]|$))/,
+  /^>(?!=?\s*\d+(?:[.,]\d+)?(?:[^\d.)]|$))/,
   /^#{1,6}\s(?!\d+\s)/,
   // Word's second-level bullet, and a spreadsheet's checkbox column.
   /^(?:o|§|TRUE|FALSE|VERDADERO|FALSO)\t/,
@@ -89,7 +90,9 @@ export function parseActionTitles(text) {
     .normalize('NFC')
     .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join(' '))
     .split(LINE_BREAK)
-    .map((line) => removeMarkers(removeWrapper(line.trim())));
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .map((line) => removeMarkers(removeWrapper(line)));
   const numberMarkers = [...NUMBER_MARKERS, ...findSequencePatterns(lines)];
   return lines
     .map((line) => removeWrapper(removeMarkers(removeFirstMatch(line, numberMarkers))))
