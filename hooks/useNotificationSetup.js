@@ -1,25 +1,22 @@
-import { rethrowAs } from '../utils/AppError';
 import { useGetState, useOperations, useServices } from './useAppContext';
 import { useFeedback } from './useFeedback';
 import { useLocale } from './useLocale';
+import { useSystemSettings } from './useSystemSettings';
 
 /** The steps that lead the user to the system permissions that reminders need. */
 export function useNotificationSetup() {
   const { systemSettings } = useServices();
+  const { openAppSettings, openExactAlarmSettings } = useSystemSettings();
   const { requestNotificationPermission } = useOperations();
   const getState = useGetState();
   const { confirmAction } = useFeedback();
   const { t } = useLocale();
 
-  function openExactAlarmSettings() {
-    return systemSettings.openExactAlarmSettings().catch(rethrowAs('settingsUnavailable'));
-  }
-
   /** Shows the system prompt while there is one, and the system settings after that. */
   function openNotificationSettings() {
     return getState().notificationPermission?.canRequest
       ? requestNotificationPermission()
-      : systemSettings.openAppSettings().catch(rethrowAs('settingsUnavailable'));
+      : openAppSettings();
   }
 
   async function requestPermissions({ isFirstReminder }) {
@@ -35,5 +32,5 @@ export function useNotificationSetup() {
     if (isConfirmed) await openExactAlarmSettings();
   }
 
-  return { openExactAlarmSettings, openNotificationSettings, requestPermissions };
+  return { openNotificationSettings, requestPermissions };
 }

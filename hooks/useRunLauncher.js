@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { areAllItemsDone, countDoneItems, getStartDate } from '../utils/runs';
+import { areAllItemsDone, getRunProgress, getStartDate } from '../utils/runs';
 import { useGetState, useOperations } from './useAppContext';
 import { useFeedback } from './useFeedback';
 import { useLocale } from './useLocale';
@@ -19,20 +19,15 @@ export function useRunLauncher() {
 
   /** Resolves to 'resume', 'discard', 'save', or undefined if the dialog is dismissed. */
   function askAboutExistingRun(run) {
-    const progress = { done: countDoneItems(run), total: run.items.length };
     const resumeButton = { value: 'resume', label: t('runPrompt.resume'), variant: 'primary' };
     const discardButton = { value: 'discard', label: t('runPrompt.discard'), variant: 'danger' };
-    if (!isFromEarlierDay(run)) {
-      return showDialog({
-        title: t('runPrompt.todayTitle'),
-        message: t('runPrompt.message', progress),
-        buttons: [discardButton, resumeButton],
-      });
-    }
-
-    const title = t('runPrompt.earlierTitle', { day: formatter.formatLongDate(getStartDate(run)) });
-    if (!areAllItemsDone(run)) {
-      const message = t('runPrompt.message', progress);
+    const isEarlierRun = isFromEarlierDay(run);
+    const title = isEarlierRun
+      ? t('runPrompt.earlierTitle', { day: formatter.formatLongDate(getStartDate(run)) })
+      : t('runPrompt.todayTitle');
+    const canOfferSave = isEarlierRun && areAllItemsDone(run);
+    if (!canOfferSave) {
+      const message = t('runPrompt.message', getRunProgress(run));
       return showDialog({ title, message, buttons: [discardButton, resumeButton] });
     }
     return showDialog({

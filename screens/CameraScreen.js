@@ -13,7 +13,7 @@ import { Viewfinder } from '../components/photos/Viewfinder';
 import { useOperations, useServices } from '../hooks/useAppContext';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useLocale } from '../hooks/useLocale';
-import { rethrowAs } from '../utils/AppError';
+import { useSystemSettings } from '../hooks/useSystemSettings';
 
 function CameraProblem({ title, heading, message, children }) {
   return (
@@ -50,7 +50,8 @@ function CaptureReview({ title, uri, onRetake, onUse }) {
 export function CameraScreen({ navigation, route }) {
   const { scenarioId, itemId, title } = route.params;
   const { t } = useLocale();
-  const { haptics, systemSettings } = useServices();
+  const { haptics } = useServices();
+  const { openAppSettings } = useSystemSettings();
   const { attachPhoto, discardCaptures } = useOperations();
   const isFocused = useIsFocused();
   const hasPermission = useCameraPermission();
@@ -71,10 +72,6 @@ export function CameraScreen({ navigation, route }) {
     haptics.playTap();
     // The user may have closed the screen while the photo was being saved.
     if (navigation.isFocused()) navigation.goBack();
-  }
-
-  function openAppSettings() {
-    return systemSettings.openAppSettings().catch(rethrowAs('settingsUnavailable'));
   }
 
   if (captureUri) {

@@ -20,6 +20,7 @@ import { useAppState, useGetState, useOperations, useServices } from '../hooks/u
 import { useFeedback } from '../hooks/useFeedback';
 import { useLocale } from '../hooks/useLocale';
 import { useNotificationSetup } from '../hooks/useNotificationSetup';
+import { useSystemSettings } from '../hooks/useSystemSettings';
 import { selectLanguage } from '../stores/selectors';
 import { getTranslator } from '../utils/i18n';
 
@@ -29,7 +30,8 @@ export function SettingsScreen({ navigation }) {
   const { setLanguage, deleteAllData } = useOperations();
   const getState = useGetState();
   const { confirmAction, showToast } = useFeedback();
-  const { openNotificationSettings, openExactAlarmSettings } = useNotificationSetup();
+  const { openNotificationSettings } = useNotificationSetup();
+  const { openExactAlarmSettings } = useSystemSettings();
   const { language, appearance, photoRetentionDays } = useAppState((state) => state.settings);
   const permission = useAppState((state) => state.notificationPermission);
   const permissionText = permission?.isGranted ? t('settings.allowed') : t('settings.notAllowed');

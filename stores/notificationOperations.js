@@ -22,13 +22,18 @@ export function createNotificationOperations(context) {
     }
   }
 
-  async function cancelSnoozes(scenarioId, keptRequestId = null) {
+  async function cancelSnoozes(scenarioId, keptRequestId) {
     const scheduledIds = (await notifier.getScheduled()).map(({ id }) => id);
     for (const snooze of parseSnoozeRequests(scheduledIds)) {
       if (snooze.scenarioId === scenarioId && snooze.id !== keptRequestId) {
         await notifier.cancel(snooze.id);
       }
     }
+  }
+
+  async function removeScenarioNotifications(scenarioId, keptRequestId = null) {
+    await cancelSnoozes(scenarioId, keptRequestId).catch(logError);
+    await dismissDelivered((otherId) => otherId === scenarioId).catch(logError);
   }
 
   /** Stores `deliveries`, unless the reminders changed and another reconciliation follows. */
@@ -92,8 +97,7 @@ export function createNotificationOperations(context) {
     await enqueueNotifierTask(async () => {
       requireRecord(selectScenario(getState(), scenarioId));
       await scheduleRequest(notifier, getState(), request).catch(rethrowAs('snoozeFailed'));
-      await cancelSnoozes(scenarioId, request.id).catch(logError);
-      await dismissDelivered((otherId) => otherId === scenarioId).catch(logError);
+      await removeScenarioNotifications(scenarioId, request.id);
     });
     reconcileNotifications();
     return request.trigger.fireAt;
@@ -101,10 +105,7 @@ export function createNotificationOperations(context) {
 
   /** Cancels the scenario's snooze and dismisses its delivered notifications. Never rejects. */
   function clearScenarioNotifications(scenarioId) {
-    return enqueueNotifierTask(async () => {
-      await cancelSnoozes(scenarioId).catch(logError);
-      await dismissDelivered((otherId) => otherId === scenarioId).catch(logError);
-    });
+    return enqueueNotifierTask(() => removeScenarioNotifications(scenarioId));
   }
 
   return {

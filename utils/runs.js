@@ -47,6 +47,10 @@ export function countDoneItems(run) {
   return run.items.filter(isItemDone).length;
 }
 
+export function getRunProgress(run) {
+  return { done: countDoneItems(run), total: run.items.length };
+}
+
 export function areAllItemsDone(run) {
   return run.items.every(isItemDone);
 }

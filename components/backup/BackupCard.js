@@ -11,8 +11,8 @@ import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
 import { Toggle } from '../controls/Toggle';
 import { UploadIcon } from '../icons';
-import { Card } from '../layout/Card';
 import { Notice } from '../layout/Notice';
+import { TaskCard } from './TaskCard';
 import { TaskProgress } from './TaskProgress';
 
 function SizeEstimate({ shouldIncludePhotos }) {
@@ -90,13 +90,7 @@ export function BackupCard({ tasks: { task, failure, runTask, cancelTask }, data
   }
 
   return (
-    <Card hasPadding>
-      <AppText role="heading" variant="cardTitle">
-        {t('backup.heading')}
-      </AppText>
-      <AppText variant="caption" tone="textSecondary">
-        {t('backup.description')}
-      </AppText>
+    <TaskCard heading={t('backup.heading')} description={t('backup.description')}>
       <View style={styles.option}>
         <View style={styles.optionText}>
           <AppText variant="strong">{t('backup.includePhotos')}</AppText>
@@ -123,7 +117,7 @@ export function BackupCard({ tasks: { task, failure, runTask, cancelTask }, data
         />
       )}
       {result && <BackupResult result={result} onShare={shareFile} />}
-    </Card>
+    </TaskCard>
   );
 }
 

@@ -8,13 +8,12 @@ import { useNotificationSetup } from '../../hooks/useNotificationSetup';
 import { rethrowAs } from '../../utils/AppError';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { logError } from '../../utils/logError';
-import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { CircleCheckIcon, DownloadIcon } from '../icons';
-import { Card } from '../layout/Card';
 import { Notice } from '../layout/Notice';
 import { RestorePreview } from './RestorePreview';
+import { TaskCard } from './TaskCard';
 import { TaskProgress } from './TaskProgress';
 
 /** `tasks` is the screen's useCancellableTask. */
@@ -95,13 +94,7 @@ export function RestoreCard({ tasks: { task, failure, runTask, cancelTask } }) {
   }
 
   return (
-    <Card hasPadding>
-      <AppText role="heading" variant="cardTitle">
-        {t('restore.heading')}
-      </AppText>
-      <AppText variant="caption" tone="textSecondary">
-        {t('restore.description')}
-      </AppText>
+    <TaskCard heading={t('restore.heading')} description={t('restore.description')}>
       {failure && failure.name !== 'backup' && (
         <Notice kind="error" message={getErrorMessage(failure.error, t)} />
       )}
@@ -116,6 +109,6 @@ export function RestoreCard({ tasks: { task, failure, runTask, cancelTask } }) {
       )}
       {outcome === 'incomplete' && !failure && <Notice message={t('restore.stopped')} />}
       {renderControls()}
-    </Card>
+    </TaskCard>
   );
 }

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../styles/tokens';
-import { countDoneItems, getStartDate } from '../../utils/runs';
+import { getRunProgress, getStartDate } from '../../utils/runs';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../controls/ProgressBar';
 import { CalendarDaysIcon } from '../icons';
@@ -11,7 +11,7 @@ import { Notice } from '../layout/Notice';
 
 export function RunProgress({ run }) {
   const { t, formatter, today } = useLocale();
-  const progress = { done: countDoneItems(run), total: run.items.length };
+  const progress = getRunProgress(run);
   const label = t('run.progress', progress);
   const startDate = getStartDate(run);
   const announcedLabelRef = useRef(label);
